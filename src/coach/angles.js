@@ -1,0 +1,58 @@
+// A body is { [slot]: { segmentToWorld, headingKnown } }, without the slots that are not measured.
+import { vec3 } from 'gl-matrix';
+import { ANGLE_SLOTS } from '../schema/jointAngles.js';
+import { Y, Z, compose, degreesBetween, inverse, rotate, toDegree, twistDeg } from './rotation.js';
+
+// With the legs closer than this, there is no stride for the hips to be square to.
+const MIN_STRIDE_DEG = 20;
+
+const asinDeg = (sine) => toDegree(Math.asin(Math.max(-1, Math.min(1, sine))));
+const upSeenFrom = (segmentToWorld) => rotate(inverse(segmentToWorld), Z);
+
+const bend = (a, b) => degreesBetween(rotate(a, Z), rotate(b, Z));
+const tilt = (segment) => degreesBetween(rotate(segment, Z), Z);
+const twistToLeft = (pelvis, chest) => twistDeg(compose(inverse(pelvis), chest));
+const leftSideRise = (segment) => asinDeg(upSeenFrom(segment)[1]);
+
+const leanAlong = (axisIndex) => (segment) => {
+  const up = upSeenFrom(segment);
+  return toDegree(Math.atan2(-up[axisIndex], up[2]));
+};
+
+function hipsTurnedToLeft(pelvis, leftThigh, rightThigh) {
+  if (bend(leftThigh, rightThigh) < MIN_STRIDE_DEG) return null;
+  const kneeToKnee = vec3.subtract([], rotate(leftThigh, Z), rotate(rightThigh, Z));
+  const stride = vec3.normalize([], rotate(inverse(pelvis), kneeToKnee));
+  return -Math.sign(stride[0]) * asinDeg(vec3.dot(stride, Y));
+}
+
+const KINDS = [
+  { names: /Flexion|Elevation|legSpread|spineBend/, measure: bend, needsHeading: true },
+  { names: /spineTwist/, measure: twistToLeft, needsHeading: true },
+  { names: /hipSquare/, measure: hipsTurnedToLeft, needsHeading: true },
+  { names: /Tilt/, measure: tilt },
+  { names: /ForwardLean/, measure: leanAlong(0) },
+  { names: /SideLean/, measure: leanAlong(1) },
+  { names: /Level/, measure: leftSideRise },
+  { names: /leftKneeInward/, measure: (_thigh, shin) => leftSideRise(shin) },
+  { names: /rightKneeInward/, measure: (_thigh, shin) => -leftSideRise(shin) },
+];
+
+const ANGLES = Object.fromEntries(
+  Object.entries(ANGLE_SLOTS).map(([name, slots]) => [
+    name,
+    { slots, ...KINDS.find((kind) => kind.names.test(name)) },
+  ]),
+);
+
+/** The named angle in degrees, or null when this body cannot tell. */
+export function measureAngle(name, body) {
+  const { slots, measure, needsHeading } = ANGLES[name];
+  const segments = [];
+  for (const slot of slots) {
+    const segment = body[slot];
+    if (!segment || (needsHeading && !segment.headingKnown)) return null;
+    segments.push(segment.segmentToWorld);
+  }
+  return measure(...segments);
+}

@@ -1,0 +1,17 @@
+/** Where sensors are worn, from most to least useful. */
+export const SLOT_NAMES = {
+  chest: 'chest',
+  pelvis: 'pelvis',
+  leftThigh: 'left thigh',
+  rightThigh: 'right thigh',
+  leftShin: 'left shin',
+  rightShin: 'right shin',
+  leftUpperArm: 'left upper arm',
+  rightUpperArm: 'right upper arm',
+  leftWrist: 'left wrist',
+  rightWrist: 'right wrist',
+};
+
+export const SLOTS = Object.keys(SLOT_NAMES);
+
+export const SIDES = ['left', 'right'];

@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { instantSchema } from './fields.js';
+import { LIMITS } from './limits.js';
+
+export const PLANS = ['monthly', 'yearly'];
+
+export const subscriptionSchema = z.object({
+  plan: z.enum(PLANS).nullable(),
+  status: z.enum(['none', 'active', 'grace', 'expired']),
+  expiresAt: instantSchema.nullable(),
+});
+
+export const NO_SUBSCRIPTION = { plan: null, status: 'none', expiresAt: null };
+
+export const isPremium = ({ status }) => status === 'active' || status === 'grace';
+
+export const isLocked = (yogaClass, subscription) => yogaClass.premium && !isPremium(subscription);
+
+export const canAddClass = (ownClassCount, subscription) =>
+  isPremium(subscription) || ownClassCount < LIMITS.freeCustomClasses;
