@@ -20,6 +20,10 @@ export const compose = (...rotations) => rotations.reduce((a, b) => quat.multipl
 
 export const degreesBetween = (a, b) => toDegree(vec3.angle(a, b));
 
+/** The size of the smallest turn from one rotation to another. */
+export const degreesApart = (a, b) =>
+  toDegree(2 * Math.acos(Math.min(1, Math.abs(quat.dot(a, b)))));
+
 /** The same direction, within ±180°. */
 export const wrapDeg = (deg) => deg - 360 * Math.round(deg / 360);
 
