@@ -1,0 +1,17 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { drawFigure } from '@/coach/figure/drawFigure';
+
+/** A pose's picture, as large as fits the box that `style` gives it. */
+export default function Figure({ pose, style }) {
+  const { viewBox, shapes } = drawFigure(pose.posture);
+  return (
+    <View style={style} aria-hidden>
+      <Svg viewBox={viewBox} width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        {shapes.map(({ key, d, fill }) => (
+          <Path key={key} d={d} fill={fill} />
+        ))}
+      </Svg>
+    </View>
+  );
+}
