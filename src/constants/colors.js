@@ -11,7 +11,6 @@ const colors = {
   onAccent: '#FFFFFF',
 
   accent: '#1F5AE0',
-  accentPressed: '#1848B8',
   accentTint: '#E6EEFF',
 
   aligned: '#14753C',
