@@ -1,0 +1,16 @@
+import { settingsChangeSchema } from '../../src/schema/user.js';
+import { parseInput } from '../http/parseInput.js';
+import { deleteUser, readUser, updateUser } from './users.js';
+
+export default async function accountRoutes(app, { db }) {
+  app.get('/profile', ({ userId }) => readUser(db, userId));
+
+  app.patch('/profile', ({ userId, body }) =>
+    updateUser(db, userId, parseInput(settingsChangeSchema, body)),
+  );
+
+  app.delete('/account', async ({ userId }, reply) => {
+    await deleteUser(db, userId);
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import { sessionSchema } from '../../src/schema/session.js';
+import { cursorSchema, idParamsSchema } from '../http/inputs.js';
+import { parseInput } from '../http/parseInput.js';
+import { Refusal } from '../http/Refusal.js';
+import { deleteSession, listChanges, saveSession } from './sessions.js';
+
+// Room for the longest session that the schema allows, in any script.
+const SESSION_BYTES = 4 * 1024 * 1024;
+
+const pageSchema = z.object({
+  cursor: cursorSchema(/^\d{1,18}$/, '0'),
+  limit: z.coerce.number().int().min(1).max(200).default(100),
+});
+
+export default async function sessionRoutes(app, { db }) {
+  app.post('/sessions', { bodyLimit: SESSION_BYTES }, async ({ userId, body }, reply) => {
+    const session = parseInput(sessionSchema, body);
+    const outcome = await saveSession(db, userId, session);
+    if (outcome === 'deleted') {
+      throw new Refusal(410, 'sessionDeleted', 'This practice has been deleted.');
+    }
+    reply.code(outcome === 'created' ? 201 : 200);
+    return { id: session.id };
+  });
+
+  app.get('/sessions', ({ userId, query }) =>
+    listChanges(db, userId, parseInput(pageSchema, query)),
+  );
+
+  app.delete('/sessions/:id', async ({ userId, params }, reply) => {
+    await deleteSession(db, userId, parseInput(idParamsSchema, params).id);
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,50 @@
+// Changes are numbered from a sequence, but need not commit in that order: a reader that saw
+// change 8 while 7 was still being written would move its cursor past 7 for good. So writers share
+// a lock on the account from before they draw a number until they commit, and a reader takes that
+// lock alone for an instant to learn the number up to which everything has settled.
+const ACCOUNT_LOCK = 'hashtextextended($1::uuid::text, 0)';
+const WHILE_WRITING = `FROM pg_advisory_xact_lock_shared(${ACCOUNT_LOCK})`;
+
+/** Stores a session once. Gives 'created', 'known' or 'deleted'. */
+export async function saveSession(db, userId, session) {
+  const { rowCount } = await db.query({
+    name: 'save session',
+    text: `INSERT INTO sessions (user_id, id, body) SELECT $1, $2, $3 ${WHILE_WRITING}
+           ON CONFLICT (user_id, id) DO NOTHING`,
+    values: [userId, session.id, JSON.stringify(session)],
+  });
+  if (rowCount === 1) return 'created';
+  const kept = await db.query(
+    'SELECT FROM sessions WHERE user_id = $1 AND id = $2 AND body IS NOT NULL',
+    [userId, session.id],
+  );
+  return kept.rowCount === 1 ? 'known' : 'deleted';
+}
+
+/** Leaves a tombstone even for an unknown id, whose upload may still be on its way. */
+export const deleteSession = (db, userId, id) =>
+  db.query(
+    `INSERT INTO sessions (user_id, id) SELECT $1, $2 ${WHILE_WRITING}
+     ON CONFLICT (user_id, id) DO UPDATE SET body = NULL, change = excluded.change
+     WHERE sessions.body IS NOT NULL`,
+    [userId, id],
+  );
+
+export async function listChanges(db, userId, { cursor, limit }) {
+  const settled = await db.query(
+    `SELECT nextval('session_changes') AS change FROM pg_advisory_xact_lock(${ACCOUNT_LOCK})`,
+    [userId],
+  );
+  const { rows } = await db.query(
+    `SELECT id, change, body FROM sessions
+     WHERE user_id = $1 AND change > $2 AND change < $3 ORDER BY change LIMIT $4`,
+    [userId, cursor, settled.rows[0].change, limit + 1],
+  );
+  const page = rows.slice(0, limit);
+  return {
+    sessions: page.filter(({ body }) => body).map(({ body }) => body),
+    deletedIds: page.filter(({ body }) => !body).map(({ id }) => id),
+    cursor: page.at(-1)?.change ?? cursor,
+    hasMore: rows.length > limit,
+  };
+}

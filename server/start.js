@@ -1,0 +1,20 @@
+import { buildApp } from './app.js';
+import { openDatabase } from './database/database.js';
+import { migrate } from './database/migrate.js';
+import { readSettings } from './settings.js';
+
+/** Checks the settings in `env`, migrates, loads the starter classes and listens. */
+export async function startServer(env) {
+  const settings = readSettings(env);
+  await migrate(settings.databaseUrl);
+  const db = openDatabase(settings.databaseUrl);
+  const app = await buildApp({ db, settings });
+  app.addHook('onClose', db.close);
+  try {
+    const url = await app.listen({ host: settings.host, port: settings.port });
+    return { url, app, close: () => app.close() };
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+}
