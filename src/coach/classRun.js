@@ -60,6 +60,16 @@ export function createClassRun({ schedule, level }) {
       return classSec;
     },
 
+    /** Moves to other timings of the same steps, and returns where the clock should go. */
+    reschedule(newSchedule) {
+      const heldSec = classSec - currentStep().holdStartSec;
+      schedule = newSchedule;
+      // A lead-in starts again, so that all of it is heard.
+      if (!hold) isAnnounced = false;
+      classSec = hold ? currentStep().holdStartSec + heldSec : currentStep().startSec;
+      return classSec;
+    },
+
     /** The poses so far, with the one being held. */
     results: () => (hold ? [...done, hold.result(done.length)] : [...done]),
     practisedSec: () => practisedSec,

@@ -1,0 +1,102 @@
+// The running class: on each tick of its clock, body in, then voice and screen out.
+import { nextCaption } from '../../coach/caption.js';
+import { createClassRun } from '../../coach/classRun.js';
+import { describeCoverage } from '../../coach/coverage.js';
+import { scheduleClass } from '../../coach/schedule.js';
+import { createTimerClock } from './timerClock.js';
+
+const TICK_MS = 50;
+const REDRAW_MS = 200;
+
+function viewOfForm(form, pose) {
+  const readings = form?.readings ?? [];
+  return {
+    score: readings.length > 0 ? Math.round(form.liveScore) : null,
+    isAligned: readings.every(({ missDeg }) => missDeg === 0),
+    coverage: describeCoverage(
+      readings.map(({ rule }) => rule),
+      pose.rules,
+    ),
+  };
+}
+
+export function createLesson({
+  steps,
+  posesById,
+  level,
+  sensing,
+  announcer,
+  onView,
+  onPoseDone,
+  onFinished,
+}) {
+  const spokenSchedule = scheduleClass(
+    steps.map((step) => ({ ...step, holdAtSec: undefined })),
+    posesById,
+  );
+  const run = createClassRun({ schedule: spokenSchedule, level });
+  const timerClock = createTimerClock();
+  let clock = timerClock;
+  let ticker = null;
+  let caption = null;
+  let drawnAtMs = -Infinity;
+
+  function tick() {
+    const nowMs = performance.now();
+    const classSec = clock.nowSec();
+    const body = sensing.bodyAt(nowMs);
+    const frame = run.advance(classSec, body, { canSpeak: announcer.isFree() });
+    const { events, step, phase, progress, secondsLeft, form } = frame;
+    for (const event of events) announcer.announce(event, { hasVideo: clock !== timerClock });
+    if (!step) return onFinished();
+    if (events.some(({ kind }) => kind === 'poseDone')) onPoseDone();
+
+    caption = nextCaption(caption, frame, classSec);
+    if (events.length === 0 && nowMs - drawnAtMs < REDRAW_MS) return;
+    drawnAtMs = nowMs;
+    const sensors = sensing.status();
+    announcer.mentionSensors(sensors, nowMs);
+    onView({
+      step,
+      phase,
+      progress,
+      secondsLeft: Math.ceil(secondsLeft),
+      caption,
+      body,
+      sensors,
+      ...viewOfForm(form, step.pose),
+    });
+  }
+
+  function changeClock(newClock, schedule) {
+    clock = newClock;
+    clock.seek(run.reschedule(schedule));
+    if (ticker) clock.play();
+  }
+
+  return {
+    firstStep: spokenSchedule[0],
+    results: run.results,
+    practisedSec: run.practisedSec,
+    followVideo: (videoClock) => changeClock(videoClock, scheduleClass(steps, posesById)),
+    followVoice: () => changeClock(timerClock, spokenSchedule),
+
+    play() {
+      clock.play();
+      ticker = setInterval(tick, TICK_MS);
+      tick();
+    },
+
+    pause() {
+      clearInterval(ticker);
+      ticker = null;
+      clock.pause();
+    },
+
+    skip() {
+      clock.seek(run.skip());
+      onPoseDone();
+      tick();
+    },
+  };
+}
