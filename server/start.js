@@ -1,4 +1,6 @@
+import { starterClasses } from '../content/index.js';
 import { buildApp } from './app.js';
+import { upsertCatalogueClass } from './classes/storeClass.js';
 import { openDatabase } from './database/database.js';
 import { migrate } from './database/migrate.js';
 import { readSettings } from './settings.js';
@@ -11,6 +13,7 @@ export async function startServer(env) {
   const app = await buildApp({ db, settings });
   app.addHook('onClose', db.close);
   try {
+    for (const yogaClass of starterClasses) await upsertCatalogueClass(db, yogaClass);
     const url = await app.listen({ host: settings.host, port: settings.port });
     return { url, app, close: () => app.close() };
   } catch (error) {

@@ -4,7 +4,7 @@ import { idSchema } from '../../src/schema/fields.js';
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** Where a list goes on from, which callers treat as opaque. Missing or empty, it is `start`. */
-export const cursorSchema = (pattern, start) =>
+export const cursorSchema = ({ pattern, start }) =>
   z
     .preprocess(
       (cursor) => cursor || start,

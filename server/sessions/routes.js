@@ -9,7 +9,7 @@ import { deleteSession, listChanges, saveSession } from './sessions.js';
 const SESSION_BYTES = 4 * 1024 * 1024;
 
 const pageSchema = z.object({
-  cursor: cursorSchema(/^\d{1,18}$/, '0'),
+  cursor: cursorSchema({ pattern: /^\d{1,18}$/, start: '0' }),
   limit: z.coerce.number().int().min(1).max(200).default(100),
 });
 
