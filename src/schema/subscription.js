@@ -18,3 +18,11 @@ export const isLocked = (yogaClass, subscription) => yogaClass.premium && !isPre
 
 export const canAddClass = (ownClassCount, subscription) =>
   isPremium(subscription) || ownClassCount < LIMITS.freeCustomClasses;
+
+/** Each plan's id, the same in both stores. */
+export const PRODUCT_IDS = {
+  monthly: 'plumbline.premium.monthly',
+  yearly: 'plumbline.premium.yearly',
+};
+
+export const planOf = (productId) => PLANS.find((plan) => PRODUCT_IDS[plan] === productId);
