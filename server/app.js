@@ -1,22 +1,53 @@
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
-import { createTransport } from 'nodemailer';
 import { NO_SUBSCRIPTION } from '../src/schema/subscription.js';
 import accountRoutes from './account/routes.js';
 import { createAccessTokens } from './auth/accessTokens.js';
-import { authoriseByDefault, PUBLIC } from './auth/authorise.js';
-import { createEmailCodes } from './auth/emailCodes.js';
-import authRoutes from './auth/routes.js';
+import { authoriseByDefault } from './auth/authorise.js';
+import { createEmailCodes } from './auth/email/emailCodes.js';
+import emailRoutes from './auth/email/routes.js';
+import tokenRoutes from './auth/routes.js';
 import { createSignIns } from './auth/signIns.js';
+import { createIdentities } from './auth/social/identities.js';
+import { createProviders } from './auth/social/providers.js';
+import socialRoutes from './auth/social/routes.js';
 import poseRoutes from './classes/poseRoutes.js';
 import classRoutes from './classes/routes.js';
+import healthRoute from './database/healthRoute.js';
+import sweeping from './database/sweep.js';
 import { refuseUnknownRoute, replyWithError } from './http/errors.js';
 import { loggerOptions, RouteLog } from './http/logging.js';
 import sessionRoutes from './sessions/routes.js';
 
 const BODY_BYTES = 128 * 1024;
 
-const SUBJECTS = [authRoutes, accountRoutes, poseRoutes, classRoutes, sessionRoutes];
+const SUBJECTS = [
+  emailRoutes,
+  socialRoutes,
+  tokenRoutes,
+  accountRoutes,
+  poseRoutes,
+  classRoutes,
+  sessionRoutes,
+  healthRoute,
+  sweeping,
+];
+
+async function createParts({ db, settings, log }) {
+  const accessTokens = await createAccessTokens(settings.tokenSecret);
+  const signIns = createSignIns({ db, accessTokens });
+  const providers = createProviders(settings.social);
+  return {
+    db,
+    settings,
+    accessTokens,
+    signIns,
+    providers,
+    identities: createIdentities({ settings, providers, log }),
+    emailCodes: createEmailCodes({ db, settings, signIns }),
+    subscriptions: { statusOf: async () => NO_SUBSCRIPTION },
+  };
+}
 
 export async function buildApp({ db, settings }) {
   const app = Fastify({
@@ -26,22 +57,18 @@ export async function buildApp({ db, settings }) {
     bodyLimit: BODY_BYTES,
     requestTimeout: 60_000,
     frameworkErrors: replyWithError,
+    // A request that arrives on an open connection while the server stops is still answered.
+    return503OnClosing: false,
   });
   app.setErrorHandler(replyWithError).setNotFoundHandler(refuseUnknownRoute);
+  app.removeContentTypeParser('text/plain');
   await app.register(helmet);
-
-  const accessTokens = await createAccessTokens(settings.tokenSecret);
-  const signIns = createSignIns({ db, accessTokens });
-  const mailer = createTransport(settings.smtpUrl, { from: settings.mailFrom });
-  const emailCodes = createEmailCodes({ db, settings, mailer, signIns });
-  const subscriptions = { statusOf: async () => NO_SUBSCRIPTION };
-
-  authoriseByDefault(app, { db, accessTokens });
-  for (const routes of SUBJECTS)
-    app.register(routes, { db, settings, signIns, emailCodes, subscriptions });
-  app.get('/health', PUBLIC, async () => {
-    await db.query('SELECT 1');
-    return { status: 'ok' };
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
   });
+
+  const parts = await createParts({ db, settings, log: app.log });
+  authoriseByDefault(app, parts);
+  for (const subject of SUBJECTS) app.register(subject, parts);
   return app;
 }

@@ -1,31 +1,28 @@
 import { resolve } from 'node:path';
 import * as z from 'zod';
+import { socialSettingsSchema } from './auth/social/settings.js';
+import { listSchema } from './settingFields.js';
 
-const required = (advice) => z.string(advice);
-const urlWith = (protocol, example) =>
-  required(`Give an address such as ${example}.`).regex(
-    protocol,
-    `Give an address such as ${example}.`,
-  );
+function addressSchema(pattern, example) {
+  const advice = `Give an address such as ${example}.`;
+  return z.string(advice).regex(pattern, advice);
+}
 
-const secretAdvice = 'Give at least 32 random characters, as from `openssl rand -base64 32`.';
-const portAdvice = 'Give a port from 0 to 65535.';
+const proxySchema = z.union(
+  [z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'List your proxies’ IP addresses or ranges, or "loopback".',
+);
 
 const coreSchema = z
   .object({
-    DATABASE_URL: urlWith(/^postgres(ql)?:\/\//, 'postgres://user:password@host/plumbline'),
-    SMTP_URL: urlWith(/^smtps?:\/\/./, 'smtps://user:password@host'),
-    MAIL_FROM: urlWith(/\S@\S/, 'Plumbline <hello@example.com>'),
-    TOKEN_SECRET: required(secretAdvice).min(32, secretAdvice),
-    MEDIA_DIR: required('Name the folder that holds class videos.'),
+    DATABASE_URL: addressSchema(/^postgres(ql)?:\/\//, 'postgres://user:password@host/plumbline'),
+    SMTP_URL: addressSchema(/^smtps?:\/\/./, 'smtps://user:password@host'),
+    MAIL_FROM: addressSchema(/\S@\S/, 'Plumbline <hello@example.com>'),
+    TOKEN_SECRET: z.string('Give at least 32 random characters: openssl rand -base64 32').min(32),
+    MEDIA_DIR: z.string('Name the folder that holds class videos.'),
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce
-      .number(portAdvice)
-      .int(portAdvice)
-      .min(0, portAdvice)
-      .max(65535, portAdvice)
-      .default(3000),
-    TRUST_PROXY: z.string().optional(),
+    PORT: z.coerce.number('Give a port from 0 to 65535.').int().min(0).max(65535).default(3000),
+    TRUST_PROXY: listSchema(proxySchema).optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   })
   .transform((env) => ({
@@ -40,13 +37,19 @@ const coreSchema = z
     logLevel: env.LOG_LEVEL,
   }));
 
+const settingsSchema = z
+  .object({ core: coreSchema, social: socialSettingsSchema })
+  .transform(({ core, ...parts }) => ({ ...core, ...parts }));
+
 /** Checks the environment, and throws one error that names every setting to fix. */
 export function readSettings(env) {
-  const given = Object.entries(env)
-    .map(([name, value]) => [name, String(value ?? '').trim()])
-    .filter(([, value]) => value !== '');
-  const { data, error } = coreSchema.safeParse(Object.fromEntries(given));
+  const given = Object.fromEntries(
+    Object.entries(env)
+      .map(([name, value]) => [name, String(value ?? '').trim()])
+      .filter(([, value]) => value !== ''),
+  );
+  const { data, error } = settingsSchema.safeParse({ core: given, social: given });
   if (!error) return data;
-  const lines = error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`);
+  const lines = error.issues.map(({ path: [, name], message }) => `  ${name}: ${message}`);
   throw new Error(['Fix these settings (see .env.example):', ...lines].join('\n'));
 }

@@ -1,8 +1,9 @@
 import { settingsChangeSchema } from '../../src/schema/user.js';
 import { parseInput } from '../http/parseInput.js';
-import { deleteUser, readUser, updateUser } from './users.js';
+import { deleteAccount } from './deleteAccount.js';
+import { readUser, updateUser } from './users.js';
 
-export default async function accountRoutes(app, { db }) {
+export default async function accountRoutes(app, { db, emailCodes, identities }) {
   app.get('/profile', ({ userId }) => readUser(db, userId));
 
   app.patch('/profile', ({ userId, body }) =>
@@ -10,7 +11,7 @@ export default async function accountRoutes(app, { db }) {
   );
 
   app.delete('/account', async ({ userId }, reply) => {
-    await deleteUser(db, userId);
+    await deleteAccount({ db, emailCodes, identities }, userId);
     return reply.code(204).send();
   });
 }

@@ -48,6 +48,3 @@ export const updateUser = (db, userId, change) =>
       ],
     )
     .then(theUser);
-
-export const deleteUser = (db, userId) =>
-  db.query('DELETE FROM users WHERE id = $1 RETURNING email', [userId]).then(theUser);

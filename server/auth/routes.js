@@ -1,19 +1,10 @@
 import * as z from 'zod';
-import { codeRequestSchema, verificationSchema } from '../../src/schema/auth.js';
 import { parseInput } from '../http/parseInput.js';
 import { PUBLIC } from './authorise.js';
 
 const refreshSchema = z.object({ refreshToken: z.string() });
 
-export default async function authRoutes(app, { emailCodes, signIns }) {
-  app.post('/auth/email-code', PUBLIC, ({ body, ip }) =>
-    emailCodes.send(parseInput(codeRequestSchema, body).email, ip),
-  );
-
-  app.post('/auth/verify', PUBLIC, ({ body, ip }) =>
-    emailCodes.verify(parseInput(verificationSchema, body), ip),
-  );
-
+export default async function tokenRoutes(app, { signIns }) {
   app.post('/auth/refresh', PUBLIC, ({ body }) =>
     signIns.refresh(parseInput(refreshSchema, body).refreshToken),
   );
@@ -22,6 +13,4 @@ export default async function authRoutes(app, { emailCodes, signIns }) {
     await signIns.end(parseInput(refreshSchema, body).refreshToken);
     return reply.code(204).send();
   });
-
-  app.get('/auth/providers', PUBLIC, () => ({ providers: [] }));
 }

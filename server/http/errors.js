@@ -1,9 +1,17 @@
+import { accountDeleted } from '../auth/refusals.js';
 import { Refusal } from './Refusal.js';
+
+// Broken when an account is deleted between a request's authorisation and its write.
+const ACCOUNT_REFERENCE = /_(user|owner)_id_fkey$/;
 
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
-  const { statusCode } = error;
+  if (ACCOUNT_REFERENCE.test(error.constraint)) return accountDeleted();
+  const { statusCode, code } = error;
   if (statusCode === 413) return new Refusal(413, 'tooLarge', 'That is too large to send.');
+  if (/^FST_ERR_CTP_/.test(code)) {
+    return new Refusal(statusCode, 'invalid', 'Send a JSON body, or neither a body nor its type.');
+  }
   if (statusCode >= 400 && statusCode < 500) {
     return new Refusal(statusCode, 'invalid', 'That request couldn’t be read.');
   }
@@ -14,7 +22,7 @@ function asRefusal(error) {
 
 export function replyWithError(error, request, reply) {
   const { status, code, message, fields, retryAfterSec, cause } = asRefusal(error);
-  if (status >= 500) request.log.error({ err: cause, code }, 'request failed');
+  if (cause) request.log.error({ err: cause, code }, 'request failed');
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   if (retryAfterSec) reply.header('retry-after', retryAfterSec);
   reply.code(status).send({ error: { code, message, fields } });

@@ -7,6 +7,7 @@ CREATE TABLE sessions (
   change bigint NOT NULL DEFAULT nextval('session_changes'),
   -- Null once deleted. The row stays, so that other phones hear of it and a late retry is refused.
   body json,
+  bytes integer GENERATED ALWAYS AS (coalesce(octet_length(body::text), 0)) STORED,
   PRIMARY KEY (user_id, id)
 );
 CREATE INDEX ON sessions (user_id, change);

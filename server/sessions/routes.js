@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { sessionSchema } from '../../src/schema/session.js';
 import { cursorSchema, idParamsSchema } from '../http/inputs.js';
 import { parseInput } from '../http/parseInput.js';
 import { Refusal } from '../http/Refusal.js';
+import { parseSession } from './parseSession.js';
 import { deleteSession, listChanges, saveSession } from './sessions.js';
 
 // Room for the longest session that the schema allows, in any script.
@@ -15,7 +15,7 @@ const pageSchema = z.object({
 
 export default async function sessionRoutes(app, { db }) {
   app.post('/sessions', { bodyLimit: SESSION_BYTES }, async ({ userId, body }, reply) => {
-    const session = parseInput(sessionSchema, body);
+    const session = parseSession(body);
     const outcome = await saveSession(db, userId, session);
     if (outcome === 'deleted') {
       throw new Refusal(410, 'sessionDeleted', 'This practice has been deleted.');

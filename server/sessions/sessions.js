@@ -5,6 +5,9 @@
 const ACCOUNT_LOCK = 'hashtextextended($1::uuid::text, 0)';
 const WHILE_WRITING = `FROM pg_advisory_xact_lock_shared(${ACCOUNT_LOCK})`;
 
+// A page ends early once it holds this much, so that very long sessions can't make it huge.
+const PAGE_BYTES = 1024 * 1024;
+
 /** Stores a session once. Gives 'created', 'known' or 'deleted'. */
 export async function saveSession(db, userId, session) {
   const { rowCount } = await db.query({
@@ -36,15 +39,20 @@ export async function listChanges(db, userId, { cursor, limit }) {
     [userId],
   );
   const { rows } = await db.query(
-    `SELECT id, change, body FROM sessions
-     WHERE user_id = $1 AND change > $2 AND change < $3 ORDER BY change LIMIT $4`,
-    [userId, cursor, settled.rows[0].change, limit + 1],
+    `SELECT id, change, body, "hasMore" FROM (
+       SELECT *, sum(bytes) OVER in_order - bytes AS bytes_before,
+         lead(true, 1, false) OVER in_order AS "hasMore"
+       FROM (
+         SELECT * FROM sessions WHERE user_id = $1 AND change > $2 AND change < $3
+         ORDER BY change LIMIT $4 + 1
+       ) AS ahead WINDOW in_order AS (ORDER BY change)
+     ) AS measured WHERE bytes_before < $5 ORDER BY change LIMIT $4`,
+    [userId, cursor, settled.rows[0].change, limit, PAGE_BYTES],
   );
-  const page = rows.slice(0, limit);
   return {
-    sessions: page.filter(({ body }) => body).map(({ body }) => body),
-    deletedIds: page.filter(({ body }) => !body).map(({ id }) => id),
-    cursor: page.at(-1)?.change ?? cursor,
-    hasMore: rows.length > limit,
+    sessions: rows.filter(({ body }) => body).map(({ body }) => body),
+    deletedIds: rows.filter(({ body }) => !body).map(({ id }) => id),
+    cursor: rows.at(-1)?.change ?? cursor,
+    hasMore: rows.at(-1)?.hasMore ?? false,
   };
 }
