@@ -1,6 +1,5 @@
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
-import { NO_SUBSCRIPTION } from '../src/schema/subscription.js';
 import accountRoutes from './account/routes.js';
 import { createAccessTokens } from './auth/accessTokens.js';
 import { authoriseByDefault } from './auth/authorise.js';
@@ -17,7 +16,10 @@ import healthRoute from './database/healthRoute.js';
 import sweeping from './database/sweep.js';
 import { refuseUnknownRoute, replyWithError } from './http/errors.js';
 import { loggerOptions, RouteLog } from './http/logging.js';
+import mediaRoutes from './media/routes.js';
 import sessionRoutes from './sessions/routes.js';
+import subscriptionRoutes from './subscription/routes.js';
+import { createSubscriptions } from './subscription/subscriptions.js';
 
 const BODY_BYTES = 128 * 1024;
 
@@ -29,6 +31,8 @@ const SUBJECTS = [
   poseRoutes,
   classRoutes,
   sessionRoutes,
+  subscriptionRoutes,
+  mediaRoutes,
   healthRoute,
   sweeping,
 ];
@@ -45,7 +49,7 @@ async function createParts({ db, settings, log }) {
     providers,
     identities: createIdentities({ settings, providers, log }),
     emailCodes: createEmailCodes({ db, settings, signIns }),
-    subscriptions: { statusOf: async () => NO_SUBSCRIPTION },
+    subscriptions: createSubscriptions({ db, settings, log }),
   };
 }
 

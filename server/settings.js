@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import * as z from 'zod';
 import { socialSettingsSchema } from './auth/social/settings.js';
 import { listSchema } from './settingFields.js';
+import { storeSettingsSchema } from './subscription/settings.js';
 
 function addressSchema(pattern, example) {
   const advice = `Give an address such as ${example}.`;
@@ -38,7 +39,7 @@ const coreSchema = z
   }));
 
 const settingsSchema = z
-  .object({ core: coreSchema, social: socialSettingsSchema })
+  .object({ core: coreSchema, social: socialSettingsSchema, stores: storeSettingsSchema })
   .transform(({ core, ...parts }) => ({ ...core, ...parts }));
 
 /** Checks the environment, and throws one error that names every setting to fix. */
@@ -48,7 +49,7 @@ export function readSettings(env) {
       .map(([name, value]) => [name, String(value ?? '').trim()])
       .filter(([, value]) => value !== ''),
   );
-  const { data, error } = settingsSchema.safeParse({ core: given, social: given });
+  const { data, error } = settingsSchema.safeParse({ core: given, social: given, stores: given });
   if (!error) return data;
   const lines = error.issues.map(({ path: [, name], message }) => `  ${name}: ${message}`);
   throw new Error(['Fix these settings (see .env.example):', ...lines].join('\n'));
