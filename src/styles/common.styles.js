@@ -15,6 +15,7 @@ export default StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  spread: { justifyContent: 'space-between' },
   stack: { gap: space.md },
   tightStack: { gap: space.xs },
   centred: { alignItems: 'center', justifyContent: 'center' },

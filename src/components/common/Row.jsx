@@ -5,7 +5,17 @@ import Icon from './Icon';
 import Text from './Text';
 
 /** One line of a list. `children` sit at its end. */
-export default function Row({ icon, picture, title, detail, color, onPress, children, ...props }) {
+export default function Row({
+  icon,
+  picture,
+  title,
+  detail,
+  color,
+  actionIcon,
+  onPress,
+  children,
+  ...props
+}) {
   const content = (
     <>
       {icon ? <Icon name={icon} color={color ?? 'inkSoft'} /> : picture}
@@ -37,7 +47,11 @@ export default function Row({ icon, picture, title, detail, color, onPress, chil
       {...props}
     >
       {content}
-      <Icon name="chevron-forward" color="outline" size={size.smallIcon} />
+      {actionIcon ? (
+        <Icon name={actionIcon} color="accent" />
+      ) : (
+        <Icon name="chevron-forward" color="outline" size={size.smallIcon} />
+      )}
     </Pressable>
   );
 }

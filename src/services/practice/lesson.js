@@ -12,6 +12,7 @@ function viewOfForm(form, pose) {
   const readings = form?.readings ?? [];
   return {
     score: readings.length > 0 ? Math.round(form.liveScore) : null,
+    inPose: form?.inPose,
     isAligned: readings.every(({ missDeg }) => missDeg === 0),
     coverage: describeCoverage(
       readings.map(({ rule }) => rule),

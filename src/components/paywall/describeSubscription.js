@@ -1,0 +1,7 @@
+import { formatDate } from '@/utils/dates';
+
+export function describeSubscription({ status, plan, expiresAt }) {
+  if (status === 'active') return `Premium ${plan}, paid until ${formatDate(expiresAt)}`;
+  if (status === 'grace') return 'Premium, but the last payment failed. Update it in the store.';
+  return status === 'expired' ? 'Free. Your Premium has ended.' : 'Free';
+}

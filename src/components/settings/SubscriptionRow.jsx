@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+import Row from '@/components/common/Row';
+import { describeSubscription } from '@/components/paywall/describeSubscription';
+import { useSubscription } from '@/hooks/useAccount';
+
+export default function SubscriptionRow() {
+  return (
+    <Row
+      icon="star-outline"
+      title="Subscription"
+      detail={describeSubscription(useSubscription())}
+      onPress={() => router.push('/paywall')}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { unfinishedClassSchema } from '../../schema/forms.js';
+
+const RECORD = 'class-drafts';
+const draftsSchema = z.record(z.string(), unfinishedClassSchema);
+
+/** Edits that have not been saved to the server, by class id, kept on the phone as they are typed. */
+export async function openClassDrafts(storage) {
+  const stored = await storage.read(RECORD, draftsSchema);
+  const store = createStore(() => ({ byId: stored ?? {} }));
+
+  function set(byId) {
+    store.setState({ byId });
+    return storage.write(RECORD, byId);
+  }
+
+  return {
+    store,
+    keep: (id, form) => set({ ...store.getState().byId, [id]: unfinishedClassSchema.parse(form) }),
+    discard(id) {
+      const { [id]: _discarded, ...others } = store.getState().byId;
+      return set(others);
+    },
+  };
+}
