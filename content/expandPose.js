@@ -37,7 +37,7 @@ function poseRecord(pose, side) {
     side,
     name: side ? `${pose.name}, ${side} side` : pose.name,
     imageKey: `pose-${id}.svg`,
-    requiredSlots: SLOTS.filter((slot) => rules.some((rule) => rule.requiredSlots?.includes(slot))),
+    requiredSlots: SLOTS.filter((slot) => rules.some((rule) => rule.requiredSlots.includes(slot))),
     rules,
   });
 }
@@ -45,7 +45,7 @@ function poseRecord(pose, side) {
 export function expandPose({ oneSided, posture, easier, ...written }) {
   const parts = withBothLimbs(posture);
   const pose = {
-    position: written.category,
+    position: written.category === 'balance' ? 'standing' : written.category,
     ...written,
     posture: postureSchema.parse(parts),
     easierPosture: postureSchema.parse({ ...parts, ...withBothLimbs(easier) }),

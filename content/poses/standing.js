@@ -1,4 +1,18 @@
-import { chestCentred, chestUpright, hipsLevel, within } from '../rules/trunk.js';
+import { armLevel, armRaised } from '../rules/arms.js';
+import { around, within } from '../rules/bands.js';
+import { kneeBent, kneeTracking } from '../rules/legs.js';
+import { both } from '../rules/sides.js';
+import {
+  chestCentred,
+  chestInLine,
+  chestLeaning,
+  chestSquare,
+  chestUpright,
+  chestUprightArmsRaised,
+  hipsLevel,
+  shouldersLevel,
+} from '../rules/trunk.js';
+import { HAND_AT_HEART, SIDE_ON, STANDING_LEG } from '../shapes.js';
 
 export default [
   {
@@ -7,9 +21,9 @@ export default [
     sanskritName: 'Tadasana',
     instruction: 'Stand tall, with your arms by your sides.',
     easierOption: 'Widen your feet if you feel unsteady.',
-    posture: { legs: { planted: 15 }, arms: { lift: 9, out: 90 } },
-    easier: { legs: { lift: 6, out: 90, planted: 15 } },
-    rules: [chestUpright(within(11)), chestCentred(10), hipsLevel(within(10))],
+    posture: { legs: STANDING_LEG, arms: { lift: 11, out: 90 } },
+    easier: { legs: { lift: 6, out: 90, planted: 12 } },
+    rules: [chestUpright(within(12)), chestCentred(10), hipsLevel(within(10))],
   },
   {
     family: 'upward-salute',
@@ -17,43 +31,102 @@ export default [
     sanskritName: 'Urdhva Hastasana',
     instruction: 'Stand tall, and sweep both arms overhead.',
     easierOption: 'If your shoulders are tight, take your arms wider.',
-    posture: { legs: { planted: 15 }, arms: { lift: 170, out: 90, roll: 170 } },
-    easier: { arms: { lift: 145, out: 90, roll: 150 } },
-    rules: [chestUpright([-20, 12]), chestCentred(), hipsLevel()],
+    posture: {
+      chest: { lean: -6 },
+      legs: STANDING_LEG,
+      arms: { lift: 168, out: 90, roll: 90, bend: 6 },
+    },
+    easier: { arms: { lift: 145, out: 90, roll: 90, bend: 10 } },
+    rules: [chestUprightArmsRaised, chestCentred(11), hipsLevel(within(11)), ...both(armRaised)],
+  },
+  {
+    family: 'standing-side-bend',
+    oneSided: true,
+    name: 'Standing Side Bend',
+    sanskritName: 'Parsva Tadasana',
+    instruction:
+      'Stand with your left hand on your hip. Reach your right arm up, and lean to the left.',
+    easierOption: 'A small lean is plenty.',
+    posture: {
+      pelvis: { side: 4 },
+      chest: { side: 28 },
+      leftLeg: { lift: 8, out: 90, planted: 12 },
+      rightLeg: { lift: -2, out: 90, planted: 12 },
+      leftArm: { lift: 32, out: 110, roll: -75, bend: 112 },
+      rightArm: { lift: 196, out: 90, roll: 90, bend: 28 },
+    },
+    easier: { chest: { side: 14 }, rightArm: { lift: 178, out: 90, roll: 90, bend: 20 } },
+    rules: [
+      chestInLine([-26, 19]),
+      chestSquare(within(24)),
+      hipsLevel([-20, 12]),
+      armRaised('right', 58),
+    ],
   },
   {
     family: 'chair',
     name: 'Chair',
     sanskritName: 'Utkatasana',
-    instruction: 'Bend your knees, sit your hips back, and reach your arms up.',
+    instruction: 'Feet hip-width apart. Bend your knees, sit back, and reach your arms up.',
     easierOption: 'For less effort, sit higher.',
+    caution: 'Come up if your knees hurt.',
     posture: {
-      view: { from: -90 },
+      view: SIDE_ON,
       pelvis: { lean: 36 },
       chest: { lean: 27 },
-      legs: { lift: 58, bend: 86, planted: 0 },
-      arms: { lift: 140 },
+      head: { lean: -8 },
+      legs: { lift: 59, bend: 86, planted: 0 },
+      arms: { lift: 135 },
     },
-    easier: { trunk: { lean: 18 }, legs: { lift: 30, bend: 48, planted: 0 } },
-    rules: [chestCentred(14), hipsLevel(within(14))],
+    easier: { trunk: { lean: 18 }, legs: { lift: 34, bend: 54, planted: 0 } },
+    rules: [
+      chestLeaning([3, 51]),
+      hipsLevel(within(14)),
+      ...both(kneeBent, [38, 118]),
+      ...both(kneeTracking, [-24, 18]),
+    ],
   },
   {
-    family: 'warrior-2',
-    oneSided: true,
-    name: 'Warrior Two',
-    sanskritName: 'Virabhadrasana II',
-    instruction: 'Step wide, turn your left foot out and bend that knee. Reach your arms wide.',
-    easierOption: 'For less effort, shorten your stance.',
+    family: 'goddess',
+    name: 'Goddess',
+    sanskritName: 'Utkata Konasana',
+    instruction:
+      'Step wide, toes turned out, and bend your knees. Lift your elbows wide, fingers up.',
+    easierOption: 'For less effort, bend your knees less.',
     posture: {
-      head: { turn: 80 },
-      leftLeg: { lift: 68, out: 85, roll: 85, bend: 68, planted: 85 },
-      rightLeg: { lift: 47, out: 90, planted: 10 },
-      arms: { lift: 90, out: 90 },
+      pelvis: { lean: 8 },
+      legs: { lift: 66, out: 65, roll: 65, bend: 68, planted: 60 },
+      arms: { lift: 88, out: 90, roll: 90, bend: 88 },
     },
-    easier: {
-      leftLeg: { lift: 42, out: 85, roll: 85, bend: 42, planted: 85 },
-      rightLeg: { lift: 30, out: 90, planted: 10 },
+    easier: { legs: { lift: 42, out: 60, roll: 60, bend: 42, planted: 55 } },
+    rules: [
+      chestUpright([-17, 20]),
+      hipsLevel(within(12)),
+      ...both(kneeTracking, [-22, 17]),
+      ...both(armLevel, around(86, 24)),
+    ],
+  },
+  {
+    family: 'garland',
+    name: 'Garland',
+    sanskritName: 'Malasana',
+    instruction:
+      'Feet a little wider than your hips, toes out. Squat down, and bring your palms together.',
+    easierOption: 'Stay higher, or sit on a low stool.',
+    caution: 'Leave this out if your knees hurt.',
+    posture: {
+      pelvis: { lean: 12 },
+      chest: { lean: 20 },
+      head: { lean: -16 },
+      legs: { lift: 116, out: 42, roll: 42, bend: 142, planted: 40 },
+      arms: HAND_AT_HEART,
     },
-    rules: [chestUpright(), chestCentred()],
+    easier: { trunk: { lean: 30 }, legs: { lift: 88, out: 38, roll: 38, bend: 110, planted: 38 } },
+    rules: [
+      chestLeaning([-10, 52]),
+      shouldersLevel(within(14)),
+      hipsLevel(within(14)),
+      ...both(kneeTracking, [-28, 20]),
+    ],
   },
 ];

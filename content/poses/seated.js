@@ -1,0 +1,140 @@
+import { within } from '../rules/bands.js';
+import { legLifted } from '../rules/legs.js';
+import { both } from '../rules/sides.js';
+import {
+  backLong,
+  chestCentred,
+  chestSquare,
+  chestUpright,
+  hipsGrounded,
+  shouldersLevel,
+  shouldersLevelInFold,
+  sittingTall,
+} from '../rules/trunk.js';
+import { CROSSED_LEG, HAND_ON_KNEE, SIDE_ON } from '../shapes.js';
+
+const SEATED_PELVIS = { lean: -8 };
+const LONG_LEG = { lift: 86, point: 8 };
+const EASED_LONG_LEG = { lift: 104, bend: 37, point: 15 };
+const SITTING_UP = [chestUpright([-15, 17]), chestCentred(), sittingTall, hipsGrounded(within(12))];
+
+export default [
+  {
+    family: 'easy-seat',
+    name: 'Easy Seat',
+    sanskritName: 'Sukhasana',
+    instruction: 'Sit cross-legged, hands on your knees. Grow tall, and breathe slowly.',
+    easierOption: 'Let your knees stay high, or sit on a cushion.',
+    posture: { pelvis: SEATED_PELVIS, chest: { lean: 2 }, legs: CROSSED_LEG, arms: HAND_ON_KNEE },
+    easier: { pelvis: { lean: -20 }, legs: { ...CROSSED_LEG, lift: 110, roll: 55 } },
+    rules: SITTING_UP,
+  },
+  {
+    family: 'seated-twist',
+    oneSided: true,
+    name: 'Seated Twist',
+    sanskritName: 'Parivrtta Sukhasana',
+    instruction:
+      'Sit cross-legged. Take your right hand to your left knee, and turn gently to the left.',
+    easierOption: 'A small turn is plenty.',
+    caution: 'Don’t pull with your arms.',
+    posture: {
+      pelvis: SEATED_PELVIS,
+      chest: { turn: 42 },
+      head: { turn: 42 },
+      legs: CROSSED_LEG,
+      leftArm: { lift: 24, out: 125 },
+      rightArm: { lift: 42, out: -65, bend: 6 },
+    },
+    easier: { pelvis: { lean: -18 }, chest: { turn: 20 } },
+    rules: [chestUpright(within(17)), chestCentred(14), sittingTall, hipsGrounded(within(13))],
+  },
+  {
+    family: 'bound-angle',
+    name: 'Butterfly',
+    sanskritName: 'Baddha Konasana',
+    instruction: 'Sit tall with the soles of your feet together, and let your knees fall open.',
+    easierOption: 'Slide your feet further away.',
+    caution: 'Never press your knees down.',
+    posture: {
+      view: { above: 8 },
+      pelvis: SEATED_PELVIS,
+      chest: { lean: 9 },
+      head: { lean: -9 },
+      legs: { lift: 102, out: 62, roll: 60, bend: 152, point: 20 },
+      arms: { lift: 22, out: -20, bend: 8 },
+    },
+    easier: { pelvis: { lean: -20 }, legs: { lift: 104, out: 46, roll: 55, bend: 122, point: 20 } },
+    rules: [chestUpright([-14, 26]), chestCentred(), sittingTall, hipsGrounded(within(12))],
+  },
+  {
+    family: 'staff',
+    name: 'Staff',
+    sanskritName: 'Dandasana',
+    instruction: 'Sit tall with your legs out in front, and your hands beside your hips.',
+    easierOption: 'Bend your knees a little, or sit on a cushion.',
+    posture: {
+      view: SIDE_ON,
+      pelvis: SEATED_PELVIS,
+      chest: { lean: 1 },
+      legs: LONG_LEG,
+      arms: { lift: -7, planted: 0 },
+    },
+    easier: { pelvis: { lean: -20 }, legs: EASED_LONG_LEG },
+    rules: [chestUpright([-19, 17]), chestCentred(), sittingTall, hipsGrounded(within(12))],
+  },
+  {
+    family: 'seated-fold',
+    name: 'Seated Forward Fold',
+    sanskritName: 'Paschimottanasana',
+    instruction:
+      'Sit with your legs out in front. Fold from your hips, and rest your hands where they land.',
+    easierOption: 'Bend your knees, and stay higher.',
+    caution: 'Stay upright if your back is sore.',
+    posture: {
+      view: SIDE_ON,
+      pelvis: { lean: 22 },
+      chest: { lean: 58 },
+      head: { lean: 6 },
+      legs: LONG_LEG,
+      arms: { lift: 48, bend: 26 },
+    },
+    easier: {
+      pelvis: { lean: -8 },
+      chest: { lean: 28 },
+      legs: EASED_LONG_LEG,
+      arms: { lift: 36, bend: 26 },
+    },
+    rules: [shouldersLevelInFold(), hipsGrounded(within(14)), chestSquare(within(24))],
+  },
+  {
+    family: 'boat',
+    name: 'Boat',
+    sanskritName: 'Navasana',
+    instruction: 'Sit and lean back a little. Lift your legs, and reach your arms forward.',
+    easierOption: 'Bend your knees, and hold behind your thighs.',
+    caution: 'Put your feet down if your back strains.',
+    posture: {
+      view: SIDE_ON,
+      pelvis: { lean: -42 },
+      chest: { lean: -27 },
+      head: { lean: 20 },
+      legs: { lift: 138, bend: 6, point: 50 },
+      arms: { lift: 88 },
+    },
+    easier: { legs: { lift: 138, bend: 56, point: 40 }, arms: { lift: 48, bend: 34 } },
+    rules: [
+      {
+        angle: 'chestForwardLean',
+        band: [-52, -2],
+        label: 'Chest angle',
+        aim: 'Lean back a little, with your chest lifted.',
+        below: 'Lift your chest a little higher.',
+        above: 'Lean your chest back a little.',
+      },
+      backLong(46, 'Broaden your chest and flatten your back.'),
+      shouldersLevel(within(14)),
+      ...both(legLifted, [110, 168], 'knee'),
+    ],
+  },
+];
