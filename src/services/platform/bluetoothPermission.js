@@ -2,13 +2,21 @@ import { PermissionsAndroid, Platform } from 'react-native';
 
 const ANDROID_12 = 31;
 
-/** Resolves to whether the app may go on. iOS asks by itself, when the manager is created. */
+function permissionsNeeded() {
+  // iOS asks by itself, when the Bluetooth manager is created.
+  if (Platform.OS !== 'android') return { name: 'Bluetooth', needed: [] };
+  return Platform.Version >= ANDROID_12
+    ? { name: 'Nearby devices', needed: ['BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT'] }
+    : { name: 'Location', needed: ['ACCESS_FINE_LOCATION'] };
+}
+
+/** What the phone's own settings call the permission. */
+export const PERMISSION_NAME = permissionsNeeded().name;
+
+/** Resolves to whether the app may go on to use Bluetooth. */
 export async function askBluetoothPermission() {
-  if (Platform.OS !== 'android') return true;
-  const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } =
-    PermissionsAndroid.PERMISSIONS;
-  const needed =
-    Platform.Version >= ANDROID_12 ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT] : [ACCESS_FINE_LOCATION];
+  const needed = permissionsNeeded().needed.map((name) => PermissionsAndroid.PERMISSIONS[name]);
+  if (needed.length === 0) return true;
   const answers = await PermissionsAndroid.requestMultiple(needed);
   return needed.every((permission) => answers[permission] === PermissionsAndroid.RESULTS.GRANTED);
 }

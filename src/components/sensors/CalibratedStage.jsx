@@ -1,0 +1,26 @@
+import Badge from '@/components/common/Badge';
+import Button from '@/components/common/Button';
+import Row from '@/components/common/Row';
+import RowGroup from '@/components/common/RowGroup';
+import Emblem from './Emblem';
+import Stage from './Stage';
+import { describeCalibration, slotTitle } from './sensorWords';
+
+export default function CalibratedStage({ sensors, onDone }) {
+  return (
+    <Stage
+      picture={<Emblem icon="checkmark-outline" tone="aligned" />}
+      title="You’re all set"
+      message="Each class connects and calibrates by itself."
+      actions={onDone && <Button label="Done" onPress={onDone} />}
+    >
+      <RowGroup>
+        {sensors.map(({ id, bodySlot, calibratedAt }) => (
+          <Row key={id} title={slotTitle(bodySlot)}>
+            <Badge tone="aligned" label={describeCalibration(calibratedAt)} />
+          </Row>
+        ))}
+      </RowGroup>
+    </Stage>
+  );
+}

@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import Button from '@/components/common/Button';
+import { describeFailure, nameSensors } from '@/services/sensors/warmUpWords';
+import common from '@/styles/common.styles';
+import { countOf } from '@/utils/format';
+import Emblem from './Emblem';
+import LinkBadge from './LinkBadge';
+import PhoneFullNotice from './PhoneFullNotice';
+import Stage from './Stage';
+import { slotTitle } from './sensorWords';
+
+function wordsFor({ sensors, missing, offering, failure }) {
+  const isStuck = missing.length > 0 && missing.every(({ link }) => link !== 'connecting');
+  if (offering && isStuck) {
+    const next =
+      missing.length < sensors.length
+        ? 'We’ll go on with the others in a moment.'
+        : 'We’ll keep trying.';
+    return {
+      isTrouble: true,
+      title: `Can’t reach ${nameSensors(missing.map(({ bodySlot }) => bodySlot))}`,
+      advice: `Check that ${missing.length === 1 ? 'it’s' : 'they’re'} charged and switched on. ${next}`,
+    };
+  }
+  if (failure) return { isTrouble: true, ...describeFailure(failure) };
+  return { title: 'Connecting your sensors', advice: 'Switch them on and step onto your mat.' };
+}
+
+export default function ConnectingStage({ warmUp, sensors, offering, failure }) {
+  const missing = sensors.filter(({ link }) => link !== 'live');
+  const liveCount = sensors.length - missing.length;
+  const { isTrouble, title, advice } = wordsFor({ sensors, missing, offering, failure });
+  const offer = (
+    <>
+      {liveCount > 0 && (
+        <Button
+          label={`Go on with ${countOf(liveCount, 'sensor')}`}
+          onPress={warmUp.goOnWithConnected}
+        />
+      )}
+      <Button
+        variant={liveCount > 0 ? 'quiet' : 'primary'}
+        label="Practise without sensors"
+        onPress={warmUp.goOnWithoutSensors}
+      />
+    </>
+  );
+  return (
+    <Stage
+      picture={isTrouble ? <Emblem icon="alert-outline" tone="adjust" /> : <Emblem tone="accent" />}
+      title={title}
+      message={advice}
+      actions={offering && offer}
+    >
+      <PhoneFullNotice sensors={sensors} />
+      <View style={[common.wrap, common.centred]}>
+        {sensors.map(({ id, bodySlot, link }) => (
+          <LinkBadge key={id} name={slotTitle(bodySlot)} link={link} />
+        ))}
+      </View>
+    </Stage>
+  );
+}
