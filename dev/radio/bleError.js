@@ -6,6 +6,7 @@ const CODES = {
   Unknown: 103,
   Resetting: 104,
   disconnected: 201,
+  unknownId: 204,
   notConnected: 205,
   serviceMissing: 302,
   notDiscovered: 303,

@@ -7,7 +7,7 @@ import { createSimulatedScan } from './simulatedScan.js';
 
 /**
  * `rateHz` overrides the rate that the app sets. `gatt133Share` of attempts are refused, and an
- * attempt beyond `maxLinks` hangs.
+ * attempt beyond `maxLinks` hangs. With `mustScanFirst`, an ID is unknown until a scan, as on iOS.
  */
 export function createSimulatedRadio({
   random,
@@ -15,6 +15,7 @@ export function createSimulatedRadio({
   rateHz,
   gatt133Share = 0,
   maxLinks = Infinity,
+  mustScanFirst = false,
 }) {
   const build = (description) => createSimulatedDevice(description, { random, rateHz });
   const devices = new Map(descriptions.map((description) => [description.id, build(description)]));
@@ -47,7 +48,7 @@ export function createSimulatedRadio({
 
   async function connectToDevice(id) {
     if (radioObstacle()) throw bleError(state);
-    if (!devices.has(id)) throw bleError('disconnected', { androidErrorCode: 133 });
+    if (!devices.has(id) || (mustScanFirst && !scan.hasRun())) throw bleError('unknownId');
     links.get(id)?.end(bleError('cancelled'));
     if (links.size > connectedIds().length || scan.usage().scans > 0) overlaps += 1;
     const link = createSimulatedLink({

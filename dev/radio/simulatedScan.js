@@ -37,6 +37,7 @@ export function createSimulatedScan({ advertising, obstacle }) {
       timers.push(setInterval(() => obstacle() ?? advertising().forEach(report), ADVERTS_EVERY_MS));
     },
     stop: async () => clearInterval(timers.pop()),
+    hasRun: () => startsMs.length > 0,
     usage: () => ({ scans: timers.length, throttledScans: throttled }),
   };
 }

@@ -111,7 +111,7 @@ export async function startSensorRig(t, options = {}) {
       await rig.wait(seconds);
       return rig.samples.filter((sample) => sample.slot === slot);
     },
-    voice: { narrate: async (text) => void rig.spoken.push(text), stop() {} },
+    voice: { narrate: async (text) => void rig.spoken.push(text), stop() {}, open: () => () => {} },
     haptics: { success: () => rig.felt.push('success'), warning: () => rig.felt.push('warning') },
   });
 }

@@ -9,6 +9,9 @@ const CONNECTING = {
   mtu: 247,
 };
 
+// iOS may forget an ID until it sees the sensor in a scan again.
+const isUnknownId = (error) => error.errorCode === 204;
+
 /** One connection to one sensor, from the first attempt to its end, which `onEnd` hears once. */
 export function createConnection({ manager, id, stream, onEnd }) {
   const gatt = createGatt(manager, id, close);
@@ -38,7 +41,7 @@ export function createConnection({ manager, id, stream, onEnd }) {
     try {
       await manager.connectToDevice(id, { autoConnect: false });
     } catch (error) {
-      if (closed || triesLeft === 1) throw error;
+      if (closed || triesLeft === 1 || isUnknownId(error)) throw error;
       await hangUp();
       await gatt.wait(CONNECTING.retryMs);
       await dial(patienceMs, triesLeft - 1);
@@ -65,12 +68,14 @@ export function createConnection({ manager, id, stream, onEnd }) {
     return 'connected';
   }
 
-  /** Resolves to 'connected', 'failed' or 'notASensor'. */
+  /** Resolves to 'connected', 'failed', 'unknownId' or 'notASensor'. */
   async function open(patienceMs) {
     if (closed) return 'failed';
     const result = await new Promise((resolve) => {
       settle = resolve;
-      setUp(patienceMs).then(resolve, close);
+      setUp(patienceMs).then(resolve, (error) =>
+        resolve(isUnknownId(error) ? 'unknownId' : 'failed'),
+      );
     });
     clearTimeout(deadline);
     if (result !== 'connected') close();

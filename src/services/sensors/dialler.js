@@ -2,10 +2,14 @@ const DIALLING = {
   // Short at first, so that a sensor left switched off does not hold up the others.
   patienceMs: [3000, 4000, 8000],
   backOffMs: [500, 1000, 2000, 4000, 6000],
+  // A sensor that has failed this often is probably off, and gives way to any other.
+  unlikelyAfter: 3,
   // No phone is known to take fewer links.
   leastPhoneLimit: 3,
 };
 const stepOf = (steps, failures) => steps[Math.min(failures, steps.length - 1)];
+const dueMs = (entry) => (entry.failures === 0 ? 0 : entry.dueMs);
+const isLikely = (entry) => entry.failures < DIALLING.unlikelyAfter;
 
 /**
  * Keeps the wanted sensors connected: one attempt at a time, most useful first, with back-off.
@@ -13,13 +17,14 @@ const stepOf = (steps, failures) => steps[Math.min(failures, steps.length - 1)];
  */
 export function createDialler({ sensors, onFailure }) {
   let entries = [];
-  let dialling = false;
+  let dialling = null;
   let mostHeld = 0;
   let timer, stopScan;
 
   const entryOf = (id) => entries.find((entry) => entry.id === id);
   const held = () => entries.filter(({ id }) => sensors.isConnected(id));
-  const unconnected = () => entries.filter(({ id }) => !sensors.isConnected(id));
+  const unconnected = () =>
+    entries.filter(({ id, ignored }) => !ignored && !sensors.isConnected(id));
   const mayBeFull = () => held().length >= Math.max(mostHeld, DIALLING.leastPhoneLimit);
 
   function backOff(entry) {
@@ -31,8 +36,7 @@ export function createDialler({ sensors, onFailure }) {
   // A phone with no link to spare fails just as it does for a sensor that is off. Only a scan can
   // tell which it is.
   function watchForAdverts() {
-    const inDoubt = unconnected().some(({ failures }) => failures > 0);
-    if (inDoubt && mayBeFull()) {
+    if (unconnected().some(({ failures, needsScan }) => needsScan || (failures && mayBeFull()))) {
       stopScan ??= sensors.scan(({ id }) => {
         const entry = entryOf(id);
         if (entry?.failures > 0) entry.advertising = true;
@@ -55,7 +59,7 @@ export function createDialler({ sensors, onFailure }) {
 
   function noteFailure(entry, result) {
     if (result === 'notASensor') {
-      entry.dueMs = Infinity;
+      entry.ignored = true;
       onFailure(entry.id, result);
       return;
     }
@@ -67,26 +71,28 @@ export function createDialler({ sensors, onFailure }) {
   }
 
   async function dial(entry) {
-    dialling = true;
+    dialling = entry;
     const result = await sensors.connect(entry.id, stepOf(DIALLING.patienceMs, entry.failures));
+    entry.needsScan = result === 'unknownId';
     mostHeld = Math.max(mostHeld, held().length);
     if (result !== 'connected' && entries.includes(entry)) noteFailure(entry, result);
-    dialling = false;
+    dialling = null;
     advance();
   }
 
   function advance() {
     clearTimeout(timer);
     watchForAdverts();
-    if (dialling || sensors.store.getState().radio !== 'ready') return;
-    const dueMs = (entry) => (entry.failures === 0 ? 0 : entry.dueMs);
-    const [next] = unconnected()
-      .filter((entry) => entry.dueMs < Infinity)
+    if (sensors.store.getState().radio !== 'ready') return;
+    const waiting = unconnected()
+      .filter((entry) => !dialling || (isLikely(entry) && !isLikely(dialling)))
       .sort((a, b) => dueMs(a) - dueMs(b));
-    if (!next) return;
-    const waitMs = dueMs(next) - performance.now();
-    if (waitMs > 0) timer = setTimeout(advance, Math.ceil(waitMs));
-    else dial(next);
+    if (waiting.length === 0) return;
+    const nowMs = performance.now();
+    const due = waiting.filter((entry) => dueMs(entry) <= nowMs);
+    if (due.length === 0) timer = setTimeout(advance, Math.ceil(dueMs(waiting[0]) - nowMs));
+    else if (dialling) sensors.disconnect(dialling.id);
+    else dial(due.find(isLikely) ?? due[0]);
   }
 
   function redial(id) {
@@ -109,7 +115,7 @@ export function createDialler({ sensors, onFailure }) {
   return {
     want(ids) {
       const unwanted = entries.filter(({ id }) => !ids.includes(id));
-      entries = ids.map((id) => entryOf(id) ?? { id, failures: 0, dueMs: 0, advertising: false });
+      entries = ids.map((id) => entryOf(id) ?? { id, failures: 0 });
       unwanted.forEach(({ id }) => sensors.disconnect(id));
       if (ids.length === 0) mostHeld = 0;
       advance();

@@ -6,13 +6,14 @@ import { createClaims } from './claims.js';
 import { createLinks } from './links.js';
 import { watchNearby } from './nearby.js';
 import { openPairedSensors } from './pairedSensors.js';
+import { isRadioProblem } from './sensorService.js';
 
 /** One account's sensors, by body slot: what is paired, how each link is, and their samples. */
 export async function openKit({ sensors, storage }) {
   const paired = await openPairedSensors(storage);
   const links = createLinks(sensors);
   const claims = createClaims({ sensors, links });
-  const store = createStore(() => ({ radio: sensors.store.getState().radio, sensors: [] }));
+  const store = createStore(() => ({ radio: 'unknown', sensors: [] }));
   const samples = createSignal();
   const restarts = createSignal();
   const lowBatteries = createSignal();
@@ -22,12 +23,14 @@ export async function openKit({ sensors, storage }) {
   const pairedNow = () => paired.store.getState().sensors;
 
   function publish() {
+    const { radio } = sensors.store.getState();
     const withLink = (sensor) => {
       const { link = 'idle', cause = null } = links.store.getState()[sensor.id] ?? {};
-      return { ...sensor, link, cause };
+      const isBlocked = link === 'connecting' && isRadioProblem(radio);
+      return { ...sensor, link: isBlocked ? 'idle' : link, cause };
     };
     slotsById = new Map(pairedNow().map(({ id, bodySlot }) => [id, bodySlot]));
-    store.setState({ sensors: pairedNow().map(withLink) });
+    store.setState({ radio, sensors: pairedNow().map(withLink) });
   }
 
   function noteBatteries(now, before) {
@@ -53,7 +56,7 @@ export async function openKit({ sensors, storage }) {
     links.store.subscribe(publish),
     links.store.subscribe(noteBatteries),
     links.onSample(onSample),
-    sensors.store.subscribe(({ radio }) => store.setState({ radio })),
+    sensors.store.subscribe(publish),
     sensors.onRestart((id) => slotsById.has(id) && restarts.emit(slotsById.get(id))),
   ];
   publish();

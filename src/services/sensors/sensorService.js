@@ -11,6 +11,8 @@ const RADIO_STATES = {
   Unsupported: 'unsupported',
 };
 
+export const isRadioProblem = (radio) => radio !== 'ready' && radio !== 'unknown';
+
 /** The app's interface to Bluetooth sensors, by hardware ID, over react-native-ble-plx. */
 export function createSensorService({ createBleManager, askPermission }) {
   const store = createStore(() => ({ radio: 'unknown', scanProblem: null }));
@@ -19,6 +21,7 @@ export function createSensorService({ createBleManager, askPermission }) {
   const restarts = createSignal();
   const connections = new Map();
   const connected = new Set();
+  const streams = {};
   let manager, stateWatch, asking;
   let awake = false;
 
@@ -66,14 +69,15 @@ export function createSensorService({ createBleManager, askPermission }) {
     setRadio('unknown');
   }
 
-  /** Resolves to 'connected', 'failed' or 'notASensor', waiting `patienceMs` for an answer. */
+  /** Waits `patienceMs` for an answer, then resolves as a connection's `open` does. */
   async function connect(id, patienceMs) {
     disconnect(id);
-    const stream = createStream({
+    const stream = (streams[id] ??= createStream({
       onSample: (quat, battery) => samples.emit(id, quat, battery),
       onRestart: () => restarts.emit(id),
-    });
+    }));
     const onEnd = () => {
+      stream.noteDisconnection();
       connections.delete(id);
       if (connected.delete(id)) drops.emit(id);
     };

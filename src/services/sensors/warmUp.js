@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { SLOTS } from '../../schema/slots.js';
+import { isRadioProblem } from './sensorService.js';
 import { startStand } from './stand.js';
 import {
   CALIBRATED,
@@ -116,8 +117,7 @@ export function startWarmUp({ kit, voice, haptics, slots = SLOTS }) {
   const keepOnly = (keeps) => startOver({ slots: store.getState().slots.filter(keeps) });
 
   function announceRadio({ radio }, before) {
-    const isProblem = radio !== 'ready' && radio !== 'unknown';
-    if (isProblem && radio !== before?.radio) voice.narrate(NO_BLUETOOTH);
+    if (isRadioProblem(radio) && radio !== before?.radio) voice.narrate(NO_BLUETOOTH);
   }
 
   /** A tap cuts short whatever is being said. */

@@ -72,11 +72,14 @@ function couldOpenFrame(bytes, at) {
   return at + 1 === bytes.length || bytes[at + 1] === MOTION || bytes[at + 1] === REGISTER;
 }
 
-/**
- * Returns the function that takes one connection's notifications, each of which may hold several
- * frames or part of one. Frames have no checksum, so one that does not open a notification counts
- * only if a header or nothing follows it: a cut-off frame never borrows from the next.
- */
+/** There is no checksum, so only its surroundings show that a frame was not cut off. */
+function isFrame(bytes, at, packetStart) {
+  if (!couldOpenFrame(bytes, at)) return false;
+  if (at < packetStart && couldOpenFrame(bytes, packetStart)) return false;
+  return (at === 0 && packetStart === 0) || couldOpenFrame(bytes, at + FRAME_BYTES);
+}
+
+/** Returns the function that takes notifications, each holding several frames or part of one. */
 export function createFrameReader({ onMotion, onCharge }) {
   let leftOver = NOTHING;
   return (packet) => {
@@ -84,8 +87,7 @@ export function createFrameReader({ onMotion, onCharge }) {
     const view = new DataView(bytes.buffer, bytes.byteOffset);
     let at = 0;
     while (at + FRAME_BYTES <= bytes.length) {
-      const inStep = at === leftOver.length || couldOpenFrame(bytes, at + FRAME_BYTES);
-      if (!inStep || !couldOpenFrame(bytes, at)) {
+      if (!isFrame(bytes, at, leftOver.length)) {
         at += 1;
         continue;
       }
