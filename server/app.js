@@ -37,8 +37,8 @@ const SUBJECTS = [
   sweeping,
 ];
 
-async function createParts({ db, settings, log }) {
-  const accessTokens = await createAccessTokens(settings.tokenSecret);
+function createParts({ db, settings, log }) {
+  const accessTokens = createAccessTokens(settings.tokenSecret);
   const signIns = createSignIns({ db, accessTokens });
   const providers = createProviders(settings.social);
   return {
@@ -71,7 +71,7 @@ export async function buildApp({ db, settings }) {
     reply.header('cache-control', 'no-store');
   });
 
-  const parts = await createParts({ db, settings, log: app.log });
+  const parts = createParts({ db, settings, log: app.log });
   authoriseByDefault(app, parts);
   for (const subject of SUBJECTS) app.register(subject, parts);
   return app;

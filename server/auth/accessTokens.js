@@ -1,32 +1,25 @@
-import { compactVerify, SignJWT } from 'jose';
+import { randomUUID } from 'node:crypto';
+import { createSigner, createVerifier } from 'fast-jwt';
 import { deriveKey } from './secrets.js';
 
-const LIFETIME = '15 minutes';
+const LIFETIME_MS = 15 * 60 * 1000;
 
-export async function createAccessTokens(tokenSecret) {
-  const key = await crypto.subtle.importKey(
-    'raw',
-    deriveKey(tokenSecret, 'access token'),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  );
+// fast-jwt, as jose would send every request's token through the thread pool.
+export function createAccessTokens(tokenSecret) {
+  const key = Buffer.from(deriveKey(tokenSecret, 'access token'));
+  const sign = createSigner({ key, algorithm: 'HS256', expiresIn: LIFETIME_MS });
+  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
 
-  const issue = ({ userId, signInId }) =>
-    new SignJWT({ sid: signInId })
-      .setProtectedHeader({ alg: 'HS256' })
-      .setSubject(userId)
-      .setJti(crypto.randomUUID())
-      .setIssuedAt()
-      .setExpirationTime(LIFETIME)
-      .sign(key);
+  const issue = ({ userId, signInId }) => sign({ sub: userId, sid: signInId, jti: randomUUID() });
 
   /** What a token says, expired or not, or null if this server did not sign it. */
-  async function read(token) {
-    const verified = await compactVerify(token, key, { algorithms: ['HS256'] }).catch(() => null);
-    if (!verified) return null;
-    const { sub, sid, exp } = JSON.parse(Buffer.from(verified.payload));
-    return { userId: sub, signInId: sid, expiresAtMs: exp * 1000 };
+  function read(token) {
+    try {
+      const { sub, sid, exp } = verify(token);
+      return { userId: sub, signInId: sid, isExpired: exp * 1000 <= Date.now() };
+    } catch {
+      return null;
+    }
   }
 
   return { issue, read };

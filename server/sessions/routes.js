@@ -24,9 +24,10 @@ export default async function sessionRoutes(app, { db }) {
     return { id: session.id };
   });
 
-  app.get('/sessions', ({ userId, query }) =>
-    listChanges(db, userId, parseInput(pageSchema, query)),
-  );
+  app.get('/sessions', async ({ userId, query }, reply) => {
+    const page = await listChanges(db, userId, parseInput(pageSchema, query));
+    return reply.type('application/json').send(page);
+  });
 
   app.delete('/sessions/:id', async ({ userId, params }, reply) => {
     await deleteSession(db, userId, parseInput(idParamsSchema, params).id);

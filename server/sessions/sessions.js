@@ -33,26 +33,32 @@ export const deleteSession = (db, userId, id) =>
     [userId, id],
   );
 
+// The inner limit is a subquery to hide it from the planner, which then walks the index in order.
+// Shown the number, it may guess that the account is small, and sort its whole history.
+const PAGE = `
+  WITH ahead AS (
+    SELECT * FROM sessions WHERE user_id = $1 AND change > $2 AND change < $3
+    ORDER BY change LIMIT (SELECT $4 + 1)
+  ), measured AS (
+    SELECT *, sum(bytes) OVER in_order - bytes AS bytes_before,
+      lead(true, 1, false) OVER in_order AS "hasMore"
+    FROM ahead WINDOW in_order AS (ORDER BY change)
+  )
+  SELECT id, change, body::text, "hasMore" FROM measured
+  WHERE bytes_before < ${PAGE_BYTES} ORDER BY change LIMIT $4`;
+
+/** The changes after `cursor`, as JSON text: sessions were checked on the way in, and go out unparsed. */
 export async function listChanges(db, userId, { cursor, limit }) {
   const settled = await db.query(
     `SELECT nextval('session_changes') AS change FROM pg_advisory_xact_lock(${ACCOUNT_LOCK})`,
     [userId],
   );
-  const { rows } = await db.query(
-    `SELECT id, change, body, "hasMore" FROM (
-       SELECT *, sum(bytes) OVER in_order - bytes AS bytes_before,
-         lead(true, 1, false) OVER in_order AS "hasMore"
-       FROM (
-         SELECT * FROM sessions WHERE user_id = $1 AND change > $2 AND change < $3
-         ORDER BY change LIMIT $4 + 1
-       ) AS ahead WINDOW in_order AS (ORDER BY change)
-     ) AS measured WHERE bytes_before < $5 ORDER BY change LIMIT $4`,
-    [userId, cursor, settled.rows[0].change, limit, PAGE_BYTES],
-  );
-  return {
-    sessions: rows.filter(({ body }) => body).map(({ body }) => body),
+  const { rows } = await db.query(PAGE, [userId, cursor, settled.rows[0].change, limit]);
+  const sessions = rows.filter(({ body }) => body).map(({ body }) => body);
+  const rest = JSON.stringify({
     deletedIds: rows.filter(({ body }) => !body).map(({ id }) => id),
     cursor: rows.at(-1)?.change ?? cursor,
     hasMore: rows.at(-1)?.hasMore ?? false,
-  };
+  });
+  return `{"sessions":[${sessions.join(',')}],${rest.slice(1)}`;
 }
