@@ -5,15 +5,16 @@ import { X, Y, Z, compose, turnAbout } from './rotation.js';
 /** `outward` is the sign of Y on the limb's side; `hinge` is the sign of its joint's bend about Y. */
 export const LIMBS = SIDES.flatMap((side) => {
   const outward = side === 'left' ? 1 : -1;
-  const limb = (kind, upper, lower, hinge) => ({
+  const limb = (kind, upper, lower, end, hinge) => ({
     name: side + kind,
     kind: kind.toLowerCase(),
     upper: side + upper,
     lower: side + lower,
+    end: side + end,
     outward,
     hinge,
   });
-  return [limb('Leg', 'Thigh', 'Shin', 1), limb('Arm', 'UpperArm', 'Wrist', -1)];
+  return [limb('Leg', 'Thigh', 'Shin', 'Foot', 1), limb('Arm', 'UpperArm', 'Wrist', 'Hand', -1)];
 });
 
 export const trunkRotation = ({ lean, side, turn }) =>

@@ -1,23 +1,30 @@
+import colors from './colors.js';
+
 // Each material is [near, far]: limbs on the far side of the body are lighter.
 const figureColors = {
-  mat: '#BFD0F2',
-  ghost: '#C5D8FF',
+  mat: '#C3D4F5',
+  matEdge: '#9DB6E8',
+  ghost: 'rgba(31, 90, 224, 0.17)',
   plain: {
-    skin: ['#D99A72', '#EBC1A4'],
-    top: ['#1F5AE0'],
-    leggings: ['#27344D', '#71809B'],
+    skin: ['#DCA078', '#EDC4A7'],
+    face: ['#D6966D'],
+    neck: ['#C9875F'],
     hair: ['#1A2233'],
+    top: [colors.accent],
+    leggings: ['#27344D', '#63738F'],
   },
   muted: {
-    skin: ['#BCC4D1', '#D3D9E2'],
-    top: ['#AAB4C4'],
-    leggings: ['#9FAABB', '#C3CAD6'],
-    hair: ['#8F9BAE'],
+    skin: ['#BDC3CD', '#CED3DB'],
+    face: ['#B7BEC9'],
+    neck: ['#ADB4C0'],
+    hair: ['#8E97A6'],
+    top: ['#A5ADBA'],
+    leggings: ['#9AA3B1', '#B9C0CB'],
   },
   highlighted: {
-    skin: ['#F59E0B', '#F8B84A'],
+    skin: ['#F59E0B', '#F8B23A'],
     top: ['#F59E0B'],
-    leggings: ['#DD8206', '#F2A936'],
+    leggings: ['#E28506', '#F4AB35'],
   },
 };
 

@@ -1,9 +1,9 @@
 // The figure's build, in centimetres. A part is a row of ellipsoids with a skin drawn round them.
 // Each is [x, y, z of its centre, then its three radii], in its bone's axes: forward, left and up.
 
-export const LIMB_LENGTHS = { leg: [42, 40], arm: [29, 25] };
+export const LIMB_LENGTHS = { leg: [42, 40], arm: [29, 24.5] };
 export const HIP_HALF_WIDTH = 8.2;
-export const SHOULDER_HALF_WIDTH = 15.5;
+export const SHOULDER = { halfWidth: 15.2, forward: -0.8, ridesUp: 2.5, ridesIn: 1.6 };
 
 /** From the hips up: each link's length, and how far it follows the chest rather than the pelvis. */
 export const SPINE = [
@@ -14,49 +14,67 @@ export const SPINE = [
   { name: 'breast', length: 9, follow: 0.95 },
   { name: 'shoulders', length: 10, follow: 1 },
 ];
-export const NECK = { base: 4, length: 8 };
-
-export const TORSO = {
-  hips: [-1.2, 0, 0.5, 10.6, 16.6, 10],
-  belly: [-0.2, 0, 0, 9.3, 14.6, 6],
-  waist: [0.6, 0, 0, 8, 11.8, 5],
-  ribs: [0.6, 0, 0, 9, 12.8, 5],
-  breast: [1.2, 0, 0, 11, 14.2, 6],
-  shoulders: [-0.6, 0, -0.5, 7.4, 15, 5.6],
-};
+export const NECK = { base: 4, length: 7.5 };
 
 const ball = (x, z, radius) => [x, 0, z, radius, radius, radius];
 
+/** Each garment's ellipsoids, by the link of the spine that carries them. */
+export const TORSO = {
+  leggings: {
+    hips: [-1.2, 0, 0.5, 10.6, 15.8, 10],
+    belly: [-0.2, 0, 0, 9.5, 14.2, 6],
+    waist: [0.5, 0, 0, 8, 11.8, 3],
+  },
+  top: {
+    belly: [0.2, 0, 3, 9.1, 13.6, 0.6],
+    waist: [0.5, 0, 1, 8.4, 12.1, 3],
+    ribs: [0.5, 0, 0, 9.2, 12.8, 5],
+    breast: [1, 0, -0.5, 10.6, 13.9, 8],
+    shoulders: [-0.8, 0, 0.8, 6.9, 11.8, 5.2],
+  },
+};
+
 export const LIMB_FLESH = {
   leg: [
-    [ball(-0.4, -1, 8.8), ball(0.4, -13, 8.3), ball(0.4, -29, 6.4), ball(0, -42, 5.1)],
-    [ball(0, 0, 5.1), ball(-1, -12, 5.4), ball(-0.3, -26, 3.8), [0, 0, -35, 3.1, 3.1, 0.8]],
+    [ball(-0.4, -1, 8.8), ball(0.4, -14, 8.2), ball(0.4, -29, 6.5), ball(0, -42, 5.1)],
+    [ball(0, 0, 5.1), ball(-0.8, -12, 5.2), ball(-0.3, -25, 3.9), [0, 0, -34, 3.1, 3.1, 0.4]],
     [
-      [-1.6, 0, -3.1, 3.4, 3, 3.4],
-      [3.5, 0, -2.7, 4, 3.6, 3.8],
-      [11, 0, -4.5, 3, 4.3, 2],
-      [16, 0, -5.2, 2, 3.6, 1.3],
+      [-1.8, 0, -3.1, 2.9, 2.7, 2.9],
+      [9.5, 0, -4.1, 3, 4.1, 1.9],
+      [15, 0, -4.8, 2.2, 3.4, 1.2],
     ],
   ],
   arm: [
-    [ball(0, -0.5, 4.7), ball(0, -8, 4.5), ball(0, -19, 3.8), ball(0, -29, 3.3)],
-    [ball(0, 0, 3.3), ball(0, -7, 3.5), ball(0, -17, 2.6), ball(0, -25, 2.2)],
-    [ball(0, 0, 2.2), [0, 0, -6, 2.2, 3.4, 3], [-0.8, 0, -14.5, 1.1, 2, 1.6]],
+    [ball(0, 0, 4.6), ball(0, -13, 4.2), ball(0, -29, 3.3)],
+    [ball(0, 0, 3.3), ball(0, -8, 3.3), ball(0, -24.5, 2.1)],
+    [ball(0, 0, 2.1), [0, 0, -6, 2.1, 3, 3], [-1, 0, -14, 1.1, 1.7, 2.2]],
   ],
 };
-export const ANKLE = [ball(0, -33, 2.8), ball(0, -41, 2.9)];
+/** Runs from the shin's bone on to the foot's. */
+export const INSTEP = {
+  shin: [ball(0, -32, 2.9), ball(0, -40, 2.7)],
+  foot: [
+    [-1.8, 0, -3.1, 2.8, 2.6, 2.8],
+    [0.6, 0, -1, 3.6, 2.8, 3.6],
+    [9.5, 0, -4.1, 3, 4, 1.8],
+  ],
+};
 
-export const THROAT = [ball(-0.6, -2, 5), ball(0, 3, 4), ball(0.3, 10, 4)];
+export const NAPE = [-1.2, 0, 1.4, 4.6, 7, 5.8];
+export const NECKLINE = [
+  [1.2, 0, 3.6, 4.6, 6.6, 2.6],
+  [4.2, 0, -0.6, 3, 5.4, 3.8],
+];
+export const THROAT = [ball(-0.2, 0.6, 4.3), ball(0.2, 9, 3.9)];
 export const HEAD = {
   face: [
-    [3, 0, 8, 6.6, 6.9, 6],
-    [3.6, 0, 3.6, 6.2, 6.3, 5],
-    [6, 0, -0.6, 3, 3, 2.4],
+    [3.2, 0, 7.2, 6.6, 7, 7.4],
+    [5.4, 0, 0.8, 3.8, 4.2, 3.6],
   ],
-  nose: [ball(8.4, 7, 0.9), ball(10, 4, 1.1)],
+  nose: [ball(8.2, 7.4, 1.2), ball(9.7, 4.6, 1.2)],
   hair: [
-    [0.6, 0, 10.6, 9.6, 8.4, 7.6],
-    [-2, 0, 6, 6.8, 7.6, 6],
+    [1, 0, 10.4, 9.4, 8.5, 7.8],
+    [-1.4, 0, 7.6, 7.4, 8, 7.2],
   ],
-  bun: [ball(-6.4, 16, 3.8), ball(-7.6, 18, 4.3)],
+  bun: [ball(-7.4, 15.6, 4), ball(-8.2, 16.8, 4.3)],
 };

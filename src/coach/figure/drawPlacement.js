@@ -1,7 +1,7 @@
 // The standing figure that shows where sensors are worn.
 import { postureSchema } from '../../schema/pose.js';
 import { LIMBS } from '../posture.js';
-import { drawFigure } from './drawFigure.js';
+import { drawScene } from './drawFigure.js';
 import { pointOn } from './skeleton.js';
 
 // For each limb's two sensors: how far out from the bone, and how far down it, in centimetres.
@@ -23,7 +23,7 @@ const WORN_AT = {
  */
 export function drawPlacement(seenFrom) {
   const isFront = seenFrom === 'front';
-  const { viewBox, shapes, skeleton, camera } = drawFigure(
+  const { drawing, skeleton, camera } = drawScene(
     postureSchema.parse({
       view: { from: isFront ? 0 : 180 },
       leftLeg: { lift: 4, out: 90, planted: 15 },
@@ -31,6 +31,7 @@ export function drawPlacement(seenFrom) {
       leftArm: { lift: 20, out: 90 },
       rightArm: { lift: 20, out: 90 },
     }),
+    { mirrored: false },
   );
   const marker = (slot, bone, offset) => {
     const { x, y } = camera.point(pointOn(bone, offset));
@@ -46,5 +47,5 @@ export function drawPlacement(seenFrom) {
       ),
     ),
   ];
-  return { viewBox, shapes, markers };
+  return { ...drawing, markers };
 }

@@ -1,68 +1,114 @@
 // Dresses a skeleton. A part is { name, material, slot, rows, isFar }, with rows of ellipses.
+// Its slot is the sensor that moves it: the chest's carries the head, and a shin's its foot.
 import { LIMBS } from '../posture.js';
-import { ANKLE, HEAD, LIMB_FLESH, THROAT, TORSO } from './anatomy.js';
+import { HEAD, INSTEP, LIMB_FLESH, NAPE, NECKLINE, THROAT, TORSO } from './anatomy.js';
 import { pointOn } from './skeleton.js';
 
-// A limb whose root is this far behind the spine is on the far side of the body.
-const FAR_SIDE_CM = { leg: 4, arm: 9 };
+// A limb whose root is this far behind or before the spine is on the far or near side of the body.
+const ASIDE_CM = { leg: 5, arm: 11 };
+// An elbow this far forward passes in front of the top; otherwise the top covers the shoulder.
+const ELBOW_AHEAD_CM = 14;
+const LAYERS = { farArm: 0, farLeg: 1, shoulder: 2, trunk: 3, leg: 4, arm: 5 };
 
-function limbLayer(limb, skeleton, camera) {
+function limbView(limb, root, skeleton, camera) {
   const bones = skeleton[limb.name];
-  const isLeg = limb.kind === 'leg';
-  const spineDepth = camera.point(skeleton[isLeg ? 'hips' : 'shoulders'].origin).depth;
-  const [root, joint, tip] = bones.map((bone) => camera.point(bone.origin).depth - spineDepth);
-  const [upper, lower, end] = bones.map((bone, index) =>
-    camera.ellipses(bone, LIMB_FLESH[limb.kind][index]),
+  const depths = bones.map(
+    (bone) => camera.point(bone.origin).depth - camera.point(root.origin).depth,
   );
-  const isFar = root < -FAR_SIDE_CM[limb.kind];
-  const part = (name, material, slot, ...rows) => ({ name, material, slot, rows, isFar });
-  const parts = isLeg
-    ? [
-        part(`${limb.name}Foot`, 'skin', limb.lower, camera.ellipses(bones[1], ANKLE), end),
-        part(limb.lower, 'leggings', limb.lower, lower),
-        part(limb.upper, 'leggings', limb.upper, upper),
-      ]
-    : [
-        part(limb.upper, 'skin', limb.upper, upper),
-        part(limb.lower, 'skin', limb.lower, lower, end),
-      ];
-  const rank = (isFar ? -1 : 1) * (isLeg ? 1 : 2);
-  return { rank, depth: joint + tip, parts };
+  const isFar = depths[0] < -ASIDE_CM[limb.kind];
+  return {
+    depths,
+    isFar,
+    rows: bones.map((bone, index) => camera.ellipses(bone, LIMB_FLESH[limb.kind][index])),
+    part: (name, material, slot, layer, ...rows) => ({
+      name,
+      material,
+      slot,
+      rows,
+      isFar,
+      layer,
+      depth: depths[1] + depths[2],
+    }),
+  };
+}
+
+function legParts(limb, skeleton, camera) {
+  const { isFar, rows, part } = limbView(limb, skeleton.hips, skeleton, camera);
+  const [, shin, foot] = skeleton[limb.name];
+  const instep = [camera.ellipses(shin, INSTEP.shin), camera.ellipses(foot, INSTEP.foot)];
+  const layer = isFar ? LAYERS.farLeg : LAYERS.leg;
+  return [
+    part(limb.upper, 'leggings', limb.upper, layer, rows[0]),
+    part(limb.end, 'skin', limb.lower, layer, rows[2], ...instep),
+    part(limb.lower, 'leggings', limb.lower, layer, rows[1]),
+  ];
+}
+
+function armParts(limb, skeleton, camera) {
+  const { depths, isFar, rows, part } = limbView(limb, skeleton.shoulders, skeleton, camera);
+  const layerOf = (isAhead) => {
+    if (isFar && depths[2] < ELBOW_AHEAD_CM) return LAYERS.farArm;
+    return isAhead ? LAYERS.arm : LAYERS.shoulder;
+  };
+  const forearmLayer = layerOf(depths[2] > -ASIDE_CM.arm);
+  return [
+    part(
+      limb.upper,
+      'skin',
+      limb.upper,
+      layerOf(depths[0] > ASIDE_CM.arm || depths[1] > ELBOW_AHEAD_CM),
+      rows[0],
+    ),
+    part(limb.lower, 'skin', limb.lower, forearmLayer, rows[1]),
+    part(limb.end, 'skin', limb.lower, forearmLayer, rows[2]),
+  ];
 }
 
 function trunkParts(skeleton, camera) {
-  const torso = (...names) =>
-    names.flatMap((name) => camera.ellipses(skeleton[name], [TORSO[name]]));
+  const part = (name, material, slot, ...rows) => ({
+    name,
+    material,
+    slot,
+    rows,
+    layer: LAYERS.trunk,
+    depth: 0,
+  });
+  const garment = (name) =>
+    Object.entries(TORSO[name]).flatMap(([link, flesh]) =>
+      camera.ellipses(skeleton[link], [flesh]),
+    );
   const onHead = (...names) => names.map((name) => camera.ellipses(skeleton.head, HEAD[name]));
-  const face = { name: 'face', material: 'skin', rows: onHead('face', 'nose') };
-  const hair = { name: 'hair', material: 'hair', rows: onHead('hair', 'bun') };
-  const facing =
+  const slopeTo = ([upperArm]) =>
+    camera
+      .ellipses(skeleton.shoulders, [NAPE])
+      .concat(camera.ellipses(upperArm, [LIMB_FLESH.arm[0][0]]));
+
+  const face = part('face', 'face', 'chest', ...onHead('face', 'nose'));
+  const hair = part('hair', 'hair', 'chest', ...onHead('hair', 'bun'));
+  const noseward =
     camera.point(pointOn(skeleton.head, [1, 0, 0])).depth -
     camera.point(skeleton.head.origin).depth;
+  const isTurnedAway = noseward < -0.6;
   return [
-    {
-      name: 'pelvis',
-      material: 'leggings',
-      slot: 'pelvis',
-      rows: [torso('hips', 'belly', 'waist')],
-    },
-    {
-      name: 'chest',
-      material: 'top',
-      slot: 'chest',
-      rows: [torso('waist', 'ribs', 'breast', 'shoulders')],
-    },
-    { name: 'neck', material: 'skin', rows: [camera.ellipses(skeleton.neck, THROAT)] },
-    ...(facing < -0.5 ? [face, hair] : [hair, face]),
+    part('shoulders', 'skin', 'chest', slopeTo(skeleton.leftArm), slopeTo(skeleton.rightArm)),
+    part('pelvis', 'leggings', 'pelvis', garment('leggings')),
+    part('chest', 'top', 'chest', garment('top')),
+    part(
+      'neck',
+      'neck',
+      'chest',
+      camera.ellipses(skeleton.neck, THROAT),
+      camera.ellipses(skeleton.shoulders, NECKLINE),
+    ),
+    ...(isTurnedAway ? [face, hair] : [hair, face]),
   ];
 }
 
 /** The parts from back to front. */
 export function dressSkeleton(skeleton, camera) {
-  return [
-    { rank: 0, parts: trunkParts(skeleton, camera) },
-    ...LIMBS.map((limb) => limbLayer(limb, skeleton, camera)),
-  ]
-    .sort((a, b) => a.rank - b.rank || a.depth - b.depth)
-    .flatMap((layer) => layer.parts);
+  return LIMBS.flatMap((limb) =>
+    (limb.kind === 'leg' ? legParts : armParts)(limb, skeleton, camera),
+  )
+    .concat(trunkParts(skeleton, camera))
+    .sort((a, b) => a.layer - b.layer || a.depth - b.depth);
 }

@@ -2,7 +2,7 @@
 import { quat, vec3 } from 'gl-matrix';
 import { LIMBS, trunkRotation } from '../posture.js';
 import { Y, Z, compose, rotate, turnAbout } from '../rotation.js';
-import { HIP_HALF_WIDTH, LIMB_LENGTHS, NECK, SHOULDER_HALF_WIDTH, SPINE } from './anatomy.js';
+import { HIP_HALF_WIDTH, LIMB_LENGTHS, NECK, SHOULDER, SPINE } from './anatomy.js';
 
 export const pointOn = ({ origin, rotation }, offset) =>
   vec3.add([], origin, rotate(rotation, offset));
@@ -35,12 +35,22 @@ function handOrFootRotation({ kind, outward }, { planted, point }, lowerRotation
   return compose(turnAbout(Z, outward * planted), turnAbout(Y, kind === 'arm' ? -90 : 0));
 }
 
+/** A shoulder rides up and in as its arm goes overhead. */
+function shoulderJoint(shoulders, upperArm, outward) {
+  const overhead = Math.max(0, -vec3.dot(rotate(shoulders.rotation, Z), rotate(upperArm, Z)));
+  return pointOn(shoulders, [
+    SHOULDER.forward,
+    outward * (SHOULDER.halfWidth - SHOULDER.ridesIn * overhead),
+    SHOULDER.ridesUp * overhead,
+  ]);
+}
+
 function limbBones(limb, angles, body, spine) {
   const [upperLength, lowerLength] = LIMB_LENGTHS[limb.kind];
   const origin =
     limb.kind === 'leg'
       ? pointOn(spine.hips, [0, limb.outward * HIP_HALF_WIDTH, 0])
-      : pointOn(spine.shoulders, [0, limb.outward * SHOULDER_HALF_WIDTH, 0]);
+      : shoulderJoint(spine.shoulders, body[limb.upper].segmentToWorld, limb.outward);
   const upper = { origin, rotation: body[limb.upper].segmentToWorld };
   const lower = {
     origin: pointOn(upper, [0, 0, -upperLength]),

@@ -1,0 +1,36 @@
+// Writes a page of figures to look over: node dev/contactSheet.js [pattern of pose ids] > sheet.html
+import { poses } from '../content/index.js';
+import { drawFigure, drawLiveFigure } from '../src/coach/figure/drawFigure.js';
+import { drawingToSvg } from '../src/coach/figure/svg.js';
+import colors from '../src/constants/colors.js';
+import { breakRule } from './simulation/formFaults.js';
+
+const picture = (kind, drawing, caption) =>
+  `<figure class="${kind}">${drawingToSvg(drawing)}<figcaption>${caption}</figcaption></figure>`;
+
+function faultPictures(pose) {
+  return pose.rules.flatMap((rule) =>
+    Object.entries({ below: rule.cueBelow, above: rule.cueAbove })
+      .filter(([, cue]) => cue)
+      .map(([direction, cue]) => {
+        const body = breakRule(pose, rule, direction, 10);
+        return picture('fault', drawLiveFigure(pose.posture, body, rule.requiredSlots), cue);
+      }),
+  );
+}
+
+const chosen = poses.filter((pose) => new RegExp(process.argv[2] ?? '').test(pose.id));
+
+console.log(`<!doctype html><meta charset="utf-8"><title>Poses</title>
+<style>
+  body { display: flex; flex-wrap: wrap; gap: 6px; font: 12px sans-serif; color: ${colors.ink}; }
+  figure { width: 240px; margin: 0; padding: 6px; border-radius: 16px; background: ${colors.panel}; text-align: center; }
+  svg { width: 100%; aspect-ratio: 1; }
+</style>
+${[
+  ...chosen.map((pose) => picture('full', drawFigure(pose.posture), pose.name)),
+  ...chosen.map((pose) =>
+    picture('easier', drawFigure(pose.easierPosture), `${pose.name}: ${pose.easierOption}`),
+  ),
+  ...chosen.flatMap(faultPictures),
+].join('\n')}`);
