@@ -10,9 +10,9 @@ import { useConnectedKit } from '@/hooks/sensors/useKit';
 import common from '@/styles/common.styles';
 
 const pair = () => router.push('/sensors/pair');
-const calibrate = () => router.push('/sensors/calibrate');
+const calibrate = () => router.push('/sensors/pair?step=calibrate');
 
-export default function Sensors() {
+export default function SensorsScreen() {
   const { radio, sensors } = useConnectedKit();
 
   if (sensors.length === 0) {

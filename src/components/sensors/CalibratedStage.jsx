@@ -3,12 +3,12 @@ import Button from '@/components/common/Button';
 import Row from '@/components/common/Row';
 import RowGroup from '@/components/common/RowGroup';
 import Emblem from './Emblem';
-import Stage from './Stage';
+import BigMessage from './BigMessage';
 import { describeCalibration, slotTitle } from './sensorWords';
 
 export default function CalibratedStage({ sensors, onDone }) {
   return (
-    <Stage
+    <BigMessage
       picture={<Emblem icon="checkmark-outline" tone="aligned" />}
       title="You’re all set"
       message="Each class connects and calibrates by itself."
@@ -21,6 +21,6 @@ export default function CalibratedStage({ sensors, onDone }) {
           </Row>
         ))}
       </RowGroup>
-    </Stage>
+    </BigMessage>
   );
 }

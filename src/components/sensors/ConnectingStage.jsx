@@ -6,7 +6,7 @@ import { countOf } from '@/utils/format';
 import Emblem from './Emblem';
 import LinkBadge from './LinkBadge';
 import PhoneFullNotice from './PhoneFullNotice';
-import Stage from './Stage';
+import BigMessage from './BigMessage';
 import { slotTitle } from './sensorWords';
 
 function wordsFor({ sensors, missing, offering, failure }) {
@@ -46,7 +46,7 @@ export default function ConnectingStage({ warmUp, sensors, offering, failure }) 
     </>
   );
   return (
-    <Stage
+    <BigMessage
       picture={isTrouble ? <Emblem icon="alert-outline" tone="adjust" /> : <Emblem tone="accent" />}
       title={title}
       message={advice}
@@ -58,6 +58,6 @@ export default function ConnectingStage({ warmUp, sensors, offering, failure }) 
           <LinkBadge key={id} name={slotTitle(bodySlot)} link={link} />
         ))}
       </View>
-    </Stage>
+    </BigMessage>
   );
 }

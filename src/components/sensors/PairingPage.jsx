@@ -42,7 +42,7 @@ export default function PairingPage({ pairing }) {
       <Button
         variant={prompt.stage === 'wearing' ? 'primary' : 'secondary'}
         label="Calibrate"
-        onPress={() => router.replace('/sensors/calibrate')}
+        onPress={() => router.setParams({ step: 'calibrate' })}
       />
     ) : (
       <Button variant="quiet" label="Practise without sensors" onPress={goBack} />

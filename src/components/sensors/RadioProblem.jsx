@@ -3,7 +3,7 @@ import Notice from '@/components/common/Notice';
 import { useSystemSettings } from '@/hooks/sensors/useSystemSettings';
 import { useAccount } from '@/hooks/useAccount';
 import Emblem from './Emblem';
-import Stage from './Stage';
+import BigMessage from './BigMessage';
 import { RADIO_PROBLEMS } from './radioProblems';
 
 /** Fills a flex box with why Bluetooth can't be used, and the ways on. */
@@ -12,7 +12,7 @@ export default function RadioProblem({ problem, onWithoutSensors }) {
   const settings = useSystemSettings(problem);
   const { icon, title, message } = RADIO_PROBLEMS[problem];
   return (
-    <Stage
+    <BigMessage
       picture={<Emblem icon={icon} tone="adjust" />}
       title={title}
       message={message}
@@ -31,6 +31,6 @@ export default function RadioProblem({ problem, onWithoutSensors }) {
       {settings.failed && (
         <Notice role="alert" message="Settings didn’t open. Open them from your home screen." />
       )}
-    </Stage>
+    </BigMessage>
   );
 }

@@ -6,9 +6,20 @@ import { describeFailure } from '@/services/sensors/warmUpWords';
 import common from '@/styles/common.styles';
 import styles from '@/styles/sensors.styles';
 import Emblem from './Emblem';
-import Stage from './Stage';
+import BigMessage from './BigMessage';
 
-const MOUNTAIN = { posture: postureSchema.parse({ view: { from: 20 } }) };
+// Pairing can come before the pose library has been fetched.
+const LEG = { planted: 0 };
+const ARM = { lift: 10, out: 90 };
+const MOUNTAIN = {
+  posture: postureSchema.parse({
+    view: { from: 20 },
+    leftLeg: LEG,
+    rightLeg: LEG,
+    leftArm: ARM,
+    rightArm: ARM,
+  }),
+};
 
 function wordsFor(phase, failure) {
   if (phase === 'measuring') return ['Hold still', 'Breathe gently. This takes three seconds.'];
@@ -38,7 +49,7 @@ export default function StandingStage({ warmUp, phase, progress, failure }) {
     </View>
   );
   return (
-    <Stage picture={picture} title={title} message={message} actions={choices}>
+    <BigMessage picture={picture} title={title} message={message} actions={choices}>
       {phase !== 'stopped' && (
         <View
           role="progressbar"
@@ -51,6 +62,6 @@ export default function StandingStage({ warmUp, phase, progress, failure }) {
           <View style={[styles.progress, { width: `${percent}%` }]} />
         </View>
       )}
-    </Stage>
+    </BigMessage>
   );
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { pairedSensorsSchema } from '../../schema/sensor.js';
 import { SLOTS } from '../../schema/slots.js';
+import { createQueue } from '../storage/queue.js';
 
 const RECORD = 'sensors';
 const UNCALIBRATED = { calibratedAt: null, calibrationQuat: [1, 0, 0, 0] };
@@ -26,18 +27,15 @@ function withAssignment(sensors, id, bodySlot, details) {
 export async function openPairedSensors(storage) {
   const stored = await storage.read(RECORD, pairedSensorsSchema);
   const store = createStore(() => ({ sensors: stored ?? [] }));
-  let lastSave = Promise.resolve();
+  const inTurn = createQueue();
 
   /** Changes apply in turn, and show only once they are stored. */
-  function save(change) {
-    const saving = lastSave.then(async () => {
+  const save = (change) =>
+    inTurn(async () => {
       const sensors = pairedSensorsSchema.parse(change(store.getState().sensors));
       await storage.write(RECORD, sensors);
       store.setState({ sensors });
     });
-    lastSave = saving.catch(() => {});
-    return saving;
-  }
 
   /** For what is measured afresh in every class: a full phone must not stop one. */
   const note = (change) =>

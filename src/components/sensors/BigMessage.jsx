@@ -4,7 +4,7 @@ import common from '@/styles/common.styles';
 import styles from '@/styles/sensors.styles';
 
 /** Fills a flex box with one message that reads from the mat, and pins `actions` below it. */
-export default function Stage({ picture, title, message, actions, children }) {
+export default function BigMessage({ picture, title, message, actions, children }) {
   return (
     <View style={common.fill}>
       <ScrollView contentContainerStyle={styles.stage}>

@@ -1,11 +1,9 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import Page from '@/components/common/Page';
-import WarmUpPanel from '@/components/sensors/WarmUpPanel';
 import { goBack } from '@/hooks/navigation';
 import { useCalibration } from '@/hooks/sensors/useCalibration';
+import WarmUpPanel from './WarmUpPanel';
 
-export default function Calibrate() {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+export default function CalibrationPage() {
   const warmUp = useCalibration();
   return (
     <Page hasBack scrolls={false}>
