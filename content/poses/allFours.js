@@ -7,7 +7,7 @@ import { KNEELING_LEG, SIDE_ON, SUPPORTING_ARM } from '../shapes.js';
 
 const ON_ALL_FOURS = {
   view: SIDE_ON,
-  trunk: { lean: 79 },
+  trunk: { lean: 80 },
   legs: KNEELING_LEG,
   arms: SUPPORTING_ARM,
 };
@@ -35,8 +35,8 @@ export default [
     sanskritName: 'Marjaryasana',
     instruction: 'On hands and knees, round your back, and let your head drop.',
     easierOption: 'A small curve is enough.',
-    posture: { ...ON_ALL_FOURS, pelvis: { lean: 42 }, chest: { lean: 108 }, head: { lean: 38 } },
-    easier: { pelvis: { lean: 60 }, chest: { lean: 93 } },
+    posture: { ...ON_ALL_FOURS, pelvis: { lean: 42 }, chest: { lean: 112 }, head: { lean: 38 } },
+    easier: { pelvis: { lean: 60 }, chest: { lean: 98 } },
     rules: STEADY_BASE,
   },
   {
@@ -103,14 +103,14 @@ export default [
       pelvis: { lean: 124 },
       chest: { lean: 142 },
       head: { lean: 8 },
-      legs: { lift: -35, bend: 3, planted: 0 },
-      arms: { lift: 44, planted: 0 },
+      legs: { lift: -34, bend: 3, planted: 0 },
+      arms: { lift: 45, planted: 0 },
     },
     easier: {
       pelvis: { lean: 116 },
       chest: { lean: 138 },
-      legs: { lift: -16, bend: 44, point: -12 },
-      arms: { lift: 40, planted: 0 },
+      legs: { lift: -20, bend: 44, point: -12 },
+      arms: { lift: 37, planted: 0 },
     },
     rules: [
       backLong(50, 'Bend your knees and flatten your back.'),

@@ -50,7 +50,7 @@ export default [
     posture: {
       pelvis: { side: 4 },
       leftLeg: { lift: -4, out: 90, planted: 12 },
-      rightLeg: { lift: 56, out: 72, roll: 76, bend: 144, point: 10 },
+      rightLeg: { lift: 66, out: 70, roll: 78, bend: 152, point: -1 },
       arms: { lift: 160, out: 90, roll: 90, bend: 78, point: 50 },
     },
     easier: {
@@ -96,8 +96,8 @@ export default [
     easierOption: 'Rest your lower hand on a chair.',
     caution: 'Stay near a wall if you wobble.',
     posture: {
-      pelvis: { side: 80, turn: 18 },
-      chest: { side: 106, turn: 4 },
+      pelvis: { side: 98, turn: 18 },
+      chest: { side: 112, turn: 4 },
       leftLeg: { lift: 3, out: 90, roll: 90, bend: 6, planted: 88 },
       rightLeg: { lift: 93, out: 90, point: 30 },
       leftArm: { lift: 4, out: 90 },
@@ -138,15 +138,15 @@ export default [
       chest: { lean: 30, turn: -8 },
       head: { lean: -22 },
       leftLeg: { lift: 3, bend: 6, planted: 0 },
-      rightLeg: { lift: -102, bend: 104, point: 55 },
+      rightLeg: { lift: -97, bend: 97, point: 55 },
       leftArm: { lift: 122 },
-      rightArm: { lift: -98 },
+      rightArm: { lift: -103, out: 4 },
     },
     easier: {
       pelvis: { lean: 30 },
       chest: { lean: 12 },
-      rightLeg: { lift: -40, bend: 130, point: 55 },
-      rightArm: { lift: -50 },
+      rightLeg: { lift: -35, bend: 129, point: 55 },
+      rightArm: { lift: -55, out: 4 },
     },
     rules: [
       hipsLevel([-30, 15]),
@@ -174,7 +174,7 @@ export default [
     },
     easier: {
       trunk: { side: 70 },
-      leftLeg: { lift: -10, out: 90, bend: 89, point: 68 },
+      leftLeg: { lift: -10, out: 90, bend: 89, point: 62 },
       rightLeg: { lift: 48, out: 90, planted: 20 },
     },
     rules: [

@@ -106,7 +106,7 @@ export default [
       ...WIDE_LUNGE,
       rightLeg: { lift: 50, out: 90, planted: 25 },
       leftArm: { lift: 196, out: 90, roll: 90, bend: 25 },
-      rightArm: { lift: 14, out: 80, roll: 80, bend: 6 },
+      rightArm: { lift: 8, out: 80, roll: 80, bend: 14 },
     },
     easier: { pelvis: { side: 5, turn: 14 }, chest: { side: -14 }, ...SHORT_WIDE_LUNGE },
     rules: [chestInLine([-34, 22]), hipsLevel([-20, 24]), ...FRONT_KNEE, armRaised('left', 55)],
@@ -120,12 +120,12 @@ export default [
       'Feet wide, left knee bent. Rest your left forearm on your thigh, and reach your right arm over.',
     easierOption: 'Stay higher, with your hand on your thigh.',
     posture: {
-      pelvis: { side: 44, turn: 14 },
-      chest: { side: 58 },
+      pelvis: { side: 42, turn: 14 },
+      chest: { side: 55 },
       head: { turn: -30 },
       leftLeg: { lift: 79, out: 85, roll: 85, bend: 79, planted: 85 },
       rightLeg: { lift: 45, out: 90, planted: 25 },
-      leftArm: { lift: 8, out: 0, roll: -50, bend: 80 },
+      leftArm: { lift: 4, out: 90, roll: -42, bend: 92, point: 10 },
       rightArm: { lift: 232, out: 90, roll: 90, bend: 4 },
     },
     easier: {
@@ -133,7 +133,7 @@ export default [
       chest: { side: 42 },
       leftLeg: { lift: 58, out: 85, roll: 85, bend: 56, planted: 85 },
       rightLeg: { lift: 32, out: 90, planted: 25 },
-      leftArm: { lift: 20, out: 120, roll: -60, bend: 70 },
+      leftArm: { lift: 51, out: 121, roll: -58, bend: 90, point: -3 },
     },
     rules: [
       shouldersStacked(64),
@@ -159,7 +159,7 @@ export default [
       head: { turn: -40 },
       leftLeg: { lift: 44, out: 88, roll: 88, bend: 5, planted: 85 },
       rightLeg: { lift: 26, out: 90, planted: 25 },
-      leftArm: { lift: 7, out: 40 },
+      leftArm: { lift: 9, out: 55 },
       rightArm: { lift: 180, out: 90 },
     },
     easier: {
@@ -168,6 +168,7 @@ export default [
       leftLeg: { lift: 42, out: 88, roll: 88, bend: 14, planted: 85 },
       rightLeg: { lift: 23, out: 90, planted: 25 },
       rightArm: { lift: 165, out: 90 },
+      leftArm: { lift: 4, out: 60, bend: 8 },
     },
     rules: [
       shouldersStacked(58),

@@ -23,8 +23,8 @@ export default [
     instruction: 'Hands under your shoulders, step your feet back into one long line.',
     easierOption: 'For less effort, lower your knees.',
     caution: 'Rest if your wrists or lower back hurt.',
-    posture: { view: SIDE_ON, trunk: { lean: 74 }, legs: { lift: -71 }, arms: SUPPORTING_ARM },
-    easier: { trunk: { lean: 66 }, legs: { lift: -39, bend: 50, point: 68 } },
+    posture: { view: SIDE_ON, trunk: { lean: 75 }, legs: { lift: -72 }, arms: SUPPORTING_ARM },
+    easier: { trunk: { lean: 66 }, legs: { lift: -39, bend: 50, point: 62 } },
     rules: [bodyLine([53, 97]), backLong(27), hipsLevel(), ...both(shoulderOver, 'wrist')],
   },
   {
@@ -40,7 +40,7 @@ export default [
       legs: { lift: -82, point: -6 },
       arms: { bend: 88, planted: 0 },
     },
-    easier: { trunk: { lean: 82 }, legs: { lift: -60, bend: 29, point: 68 } },
+    easier: { trunk: { lean: 82 }, legs: { lift: -60, bend: 29, point: 62 } },
     rules: [bodyLine([68, 108]), backLong(27), hipsLevel(), ...both(shoulderOver, 'elbow')],
   },
   {
@@ -75,7 +75,7 @@ export default [
       chest: { lean: 26 },
       head: { lean: -26 },
       legs: PRONE_LEG,
-      arms: { lift: -26, bend: 76, planted: 0 },
+      arms: { lift: -23, bend: 83, planted: 0 },
     },
     easier: {
       pelvis: { lean: 84 },

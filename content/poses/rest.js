@@ -11,12 +11,17 @@ export default [
     posture: {
       view: SIDE_ON,
       pelvis: { lean: 70 },
-      chest: { lean: 116 },
+      chest: { lean: 120 },
       head: { lean: -4 },
-      legs: { lift: 62, bend: 151, point: 68 },
-      arms: { lift: 62, bend: 24, planted: 0 },
+      legs: { lift: 62, bend: 151, point: 62 },
+      arms: { lift: 60, bend: 23, planted: 0 },
     },
-    easier: { pelvis: { lean: 84 }, legs: { lift: 46, bend: 135, point: 68 } },
+    easier: {
+      pelvis: { lean: 84 },
+      legs: { lift: 46, bend: 135, point: 62 },
+      chest: { lean: 126 },
+      arms: { lift: 57, bend: 26, planted: 0 },
+    },
     rules: [],
   },
   {

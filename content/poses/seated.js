@@ -14,8 +14,8 @@ import {
 import { CROSSED_LEG, HAND_ON_KNEE, SIDE_ON } from '../shapes.js';
 
 const SEATED_PELVIS = { lean: -8 };
-const LONG_LEG = { lift: 86, point: 8 };
-const EASED_LONG_LEG = { lift: 104, bend: 37, point: 15 };
+const LONG_LEG = { lift: 87, point: 8 };
+const EASED_LONG_LEG = { lift: 105, bend: 36, point: 15 };
 const SITTING_UP = [chestUpright([-15, 17]), chestCentred(), sittingTall, hipsGrounded(within(12))];
 
 export default [
@@ -26,7 +26,11 @@ export default [
     instruction: 'Sit cross-legged, hands on your knees. Grow tall, and breathe slowly.',
     easierOption: 'Let your knees stay high, or sit on a cushion.',
     posture: { pelvis: SEATED_PELVIS, chest: { lean: 2 }, legs: CROSSED_LEG, arms: HAND_ON_KNEE },
-    easier: { pelvis: { lean: -20 }, legs: { ...CROSSED_LEG, lift: 110, roll: 55 } },
+    easier: {
+      pelvis: { lean: -20 },
+      legs: { lift: 110, out: 35, roll: 113, bend: 145, point: 39 },
+      arms: { lift: 24, out: 52, roll: 17, bend: 75, point: 15 },
+    },
     rules: SITTING_UP,
   },
   {
@@ -40,11 +44,11 @@ export default [
     caution: 'Don’t pull with your arms.',
     posture: {
       pelvis: SEATED_PELVIS,
-      chest: { turn: 42 },
+      chest: { turn: 38 },
       head: { turn: 42 },
       legs: CROSSED_LEG,
-      leftArm: { lift: 24, out: 125 },
-      rightArm: { lift: 42, out: -65, bend: 6 },
+      leftArm: { lift: 34, out: 112, point: 25 },
+      rightArm: { lift: 49, out: -76, roll: -4, bend: 34, point: -10 },
     },
     easier: { pelvis: { lean: -18 }, chest: { turn: 20 } },
     rules: [chestUpright(within(17)), chestCentred(14), sittingTall, hipsGrounded(within(13))],
@@ -61,10 +65,14 @@ export default [
       pelvis: SEATED_PELVIS,
       chest: { lean: 9 },
       head: { lean: -9 },
-      legs: { lift: 102, out: 62, roll: 60, bend: 152, point: 20 },
-      arms: { lift: 22, out: -20, bend: 8 },
+      legs: { lift: 111, out: 58, roll: 131, bend: 148, point: 4 },
+      arms: { lift: 22, out: 75, roll: -43, bend: 67, point: -12 },
     },
-    easier: { pelvis: { lean: -20 }, legs: { lift: 104, out: 46, roll: 55, bend: 122, point: 20 } },
+    easier: {
+      pelvis: { lean: -20 },
+      legs: { lift: 104, out: 54, roll: 129, bend: 125, point: 21 },
+      arms: { lift: 34, out: 21, roll: -49, bend: 36, point: -1 },
+    },
     rules: [chestUpright([-14, 26]), chestCentred(), sittingTall, hipsGrounded(within(12))],
   },
   {
@@ -97,13 +105,13 @@ export default [
       chest: { lean: 58 },
       head: { lean: 6 },
       legs: LONG_LEG,
-      arms: { lift: 48, bend: 26 },
+      arms: { lift: 37, bend: 36 },
     },
     easier: {
       pelvis: { lean: -8 },
       chest: { lean: 28 },
       legs: EASED_LONG_LEG,
-      arms: { lift: 36, bend: 26 },
+      arms: { lift: 40, bend: 30 },
     },
     rules: [shouldersLevelInFold(), hipsGrounded(within(14)), chestSquare(within(24))],
   },
@@ -122,7 +130,7 @@ export default [
       legs: { lift: 138, bend: 6, point: 50 },
       arms: { lift: 88 },
     },
-    easier: { legs: { lift: 138, bend: 56, point: 40 }, arms: { lift: 48, bend: 34 } },
+    easier: { legs: { lift: 138, bend: 56, point: 40 }, arms: { lift: 41, bend: 62 } },
     rules: [
       {
         angle: 'chestForwardLean',

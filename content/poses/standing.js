@@ -52,10 +52,14 @@ export default [
       chest: { side: 28 },
       leftLeg: { lift: 8, out: 90, planted: 12 },
       rightLeg: { lift: -2, out: 90, planted: 12 },
-      leftArm: { lift: 32, out: 110, roll: -75, bend: 112 },
+      leftArm: { lift: 40, out: 117, roll: -64, bend: 118, point: 19 },
       rightArm: { lift: 196, out: 90, roll: 90, bend: 28 },
     },
-    easier: { chest: { side: 14 }, rightArm: { lift: 178, out: 90, roll: 90, bend: 20 } },
+    easier: {
+      chest: { side: 14 },
+      rightArm: { lift: 178, out: 90, roll: 90, bend: 20 },
+      leftArm: { lift: 44, out: 113, roll: -64, bend: 107, point: 6 },
+    },
     rules: [
       chestInLine([-26, 19]),
       chestSquare(within(24)),
@@ -74,9 +78,9 @@ export default [
       view: SIDE_ON,
       pelvis: { lean: 36 },
       chest: { lean: 27 },
-      head: { lean: -8 },
+      head: { lean: -14 },
       legs: { lift: 59, bend: 86, planted: 0 },
-      arms: { lift: 135 },
+      arms: { lift: 146 },
     },
     easier: { trunk: { lean: 18 }, legs: { lift: 34, bend: 54, planted: 0 } },
     rules: [
@@ -119,7 +123,7 @@ export default [
       chest: { lean: 20 },
       head: { lean: -16 },
       legs: { lift: 116, out: 42, roll: 42, bend: 142, planted: 40 },
-      arms: HAND_AT_HEART,
+      arms: { lift: 24, out: 70, roll: -70, bend: 124, point: -71 },
     },
     easier: { trunk: { lean: 30 }, legs: { lift: 88, out: 38, roll: 38, bend: 110, planted: 38 } },
     rules: [

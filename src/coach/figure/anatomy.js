@@ -14,24 +14,25 @@ export const SPINE = [
   { name: 'breast', length: 9, follow: 0.95 },
   { name: 'shoulders', length: 10, follow: 1 },
 ];
-export const NECK = { base: 4, length: 7.5 };
+export const NECK = { base: 4, length: 8 };
 
 const ball = (x, z, radius) => [x, 0, z, radius, radius, radius];
 
 /** Each garment's ellipsoids, by the link of the spine that carries them. */
 export const TORSO = {
-  leggings: {
-    hips: [-1.2, 0, 0.5, 10.6, 15.8, 10],
-    belly: [-0.2, 0, 0, 9.5, 14.2, 6],
-    waist: [0.5, 0, 0, 8, 11.8, 3],
-  },
-  top: {
-    belly: [0.2, 0, 3, 9.1, 13.6, 0.6],
-    waist: [0.5, 0, 1, 8.4, 12.1, 3],
-    ribs: [0.5, 0, 0, 9.2, 12.8, 5],
-    breast: [1, 0, -0.5, 10.6, 13.9, 8],
-    shoulders: [-0.8, 0, 0.8, 6.9, 11.8, 5.2],
-  },
+  leggings: [
+    ['hips', [-1.2, 0, 0.5, 10.6, 16.7, 10]],
+    ['belly', [-0.2, 0, 0, 9.5, 14.4, 6]],
+    ['waist', [0.5, 0, 0, 8, 11.8, 3]],
+  ],
+  top: [
+    ['belly', [0.2, 0, 3, 9.1, 13.6, 0.6]],
+    ['waist', [0.5, 0, 1, 8.4, 12.1, 3]],
+    ['ribs', [0.5, 0, 0, 9.2, 12.7, 4]],
+    ['breast', [0.9, 0, -2.5, 10.4, 13.6, 4]],
+    ['breast', [0.3, 0, 3.5, 9.7, 13.4, 4]],
+    ['shoulders', [-1.1, 0, 3, 6.1, 11.8, 4.4]],
+  ],
 };
 
 export const LIMB_FLESH = {
@@ -60,20 +61,27 @@ export const INSTEP = {
   ],
 };
 
-export const NAPE = [-1.2, 0, 1.4, 4.6, 7, 5.8];
+export const SHOULDER_FLESH = {
+  arm: [ball(0, 0, 4.6), ball(0, -5, 4.4)],
+  trunk: (outward) => [
+    [-1, 0, 2.8, 4.4, 6, 5.4],
+    [-0.8, outward * 9, -9, 4, 4, 4],
+  ],
+};
 export const NECKLINE = [
-  [1.2, 0, 3.6, 4.6, 6.6, 2.6],
-  [4.2, 0, -0.6, 3, 5.4, 3.8],
+  [-0.2, 0, 5.6, 4.6, 7, 2],
+  [2.8, 0, 1.6, 4.2, 6.6, 5],
 ];
-export const THROAT = [ball(-0.2, 0.6, 4.3), ball(0.2, 9, 3.9)];
+export const THROAT = [[-0.4, 0, 2.4, 4.6, 5.4, 1.5], ball(0, 5.4, 3.8), ball(0.3, 10, 4)];
 export const HEAD = {
   face: [
-    [3.2, 0, 7.2, 6.6, 7, 7.4],
-    [5.4, 0, 0.8, 3.8, 4.2, 3.6],
+    [3.2, 0, 7.2, 6.6, 7, 7.2],
+    [4.4, 0, 2.2, 5.2, 5.6, 5.2],
   ],
-  nose: [ball(8.2, 7.4, 1.2), ball(9.7, 4.6, 1.2)],
+  chin: [ball(2.6, 2.4, 3.4), [6.2, 0, -0.5, 2.4, 3.4, 2.4]],
+  nose: [ball(8.2, 7.4, 1.2), ball(9.8, 4.4, 1.1)],
   hair: [
-    [1, 0, 10.4, 9.4, 8.5, 7.8],
+    [1, 0, 10.2, 9.4, 8.5, 7.8],
     [-1.4, 0, 7.6, 7.4, 8, 7.2],
   ],
   bun: [ball(-7.4, 15.6, 4), ball(-8.2, 16.8, 4.3)],

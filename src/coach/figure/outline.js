@@ -6,7 +6,8 @@ const MAX_TAPER = 0.9;
 const CAP_SHARES = [0.25, 0.5, 0.75];
 // Together, two handles of this length make an eighth of a circle.
 const HANDLES_PER_CHORD = 0.69;
-const STRAIGHT_CM = 0.2;
+// Keeps the two handles near equal along a gentle curve.
+const EVENNESS = 0.2;
 
 export const tenths = (value) => Math.round(value * 10) / 10;
 
@@ -54,9 +55,10 @@ const along = ({ x, y, dx, dy }, cm) => `${tenths(x + dx * cm)} ${tenths(y + dy 
 /** The end that points farther off the chord gets the shorter handle, so a flat hem stays flat. */
 function curve(from, to) {
   const [x, y] = [to.x - from.x, to.y - from.y];
-  const fromOff = Math.abs(from.dx * y - from.dy * x) + STRAIGHT_CM;
-  const toOff = Math.abs(to.dx * y - to.dy * x) + STRAIGHT_CM;
-  const scale = (HANDLES_PER_CHORD * Math.hypot(x, y)) / (fromOff + toOff);
+  const chord = Math.hypot(x, y) + Number.EPSILON;
+  const fromOff = Math.abs(from.dx * y - from.dy * x) / chord + EVENNESS;
+  const toOff = Math.abs(to.dx * y - to.dy * x) / chord + EVENNESS;
+  const scale = (HANDLES_PER_CHORD * chord) / (fromOff + toOff);
   return `C${along(from, scale * toOff)} ${along(to, -scale * fromOff)} ${along(to, 0)}`;
 }
 

@@ -1,14 +1,17 @@
 // Dresses a skeleton. A part is { name, material, slot, rows, isFar }, with rows of ellipses.
 // Its slot is the sensor that moves it: the chest's carries the head, and a shin's its foot.
 import { LIMBS } from '../posture.js';
-import { HEAD, INSTEP, LIMB_FLESH, NAPE, NECKLINE, THROAT, TORSO } from './anatomy.js';
+import { HEAD, INSTEP, LIMB_FLESH, NECKLINE, SHOULDER_FLESH, THROAT, TORSO } from './anatomy.js';
 import { pointOn } from './skeleton.js';
 
 // A limb whose root is this far behind or before the spine is on the far or near side of the body.
 const ASIDE_CM = { leg: 5, arm: 11 };
-// An elbow this far forward passes in front of the top; otherwise the top covers the shoulder.
-const ELBOW_AHEAD_CM = 14;
-const LAYERS = { farArm: 0, farLeg: 1, shoulder: 2, trunk: 3, leg: 4, arm: 5 };
+// An upper arm this far forward crosses the top; otherwise the top covers its shoulder.
+const AHEAD_CM = 6;
+// A wrist or ankle this far back is hidden by the body.
+const BEHIND_CM = -20;
+// The head is never covered, as it is what shows which way the figure faces.
+const LAYERS = { farArm: 0, farLeg: 1, shoulder: 2, trunk: 3, leg: 4, arm: 5, head: 6 };
 
 function limbView(limb, root, skeleton, camera) {
   const bones = skeleton[limb.name];
@@ -33,13 +36,20 @@ function limbView(limb, root, skeleton, camera) {
 }
 
 function legParts(limb, skeleton, camera) {
-  const { isFar, rows, part } = limbView(limb, skeleton.hips, skeleton, camera);
+  const { depths, isFar, rows, part } = limbView(limb, skeleton.hips, skeleton, camera);
   const [, shin, foot] = skeleton[limb.name];
   const instep = [camera.ellipses(shin, INSTEP.shin), camera.ellipses(foot, INSTEP.foot)];
   const layer = isFar ? LAYERS.farLeg : LAYERS.leg;
   return [
     part(limb.upper, 'leggings', limb.upper, layer, rows[0]),
-    part(limb.end, 'skin', limb.lower, layer, rows[2], ...instep),
+    part(
+      limb.end,
+      'skin',
+      limb.lower,
+      depths[2] < BEHIND_CM ? LAYERS.farLeg : layer,
+      rows[2],
+      ...instep,
+    ),
     part(limb.lower, 'leggings', limb.lower, layer, rows[1]),
   ];
 }
@@ -47,21 +57,33 @@ function legParts(limb, skeleton, camera) {
 function armParts(limb, skeleton, camera) {
   const { depths, isFar, rows, part } = limbView(limb, skeleton.shoulders, skeleton, camera);
   const layerOf = (isAhead) => {
-    if (isFar && depths[2] < ELBOW_AHEAD_CM) return LAYERS.farArm;
+    if (isFar && depths[2] < AHEAD_CM) return LAYERS.farArm;
     return isAhead ? LAYERS.arm : LAYERS.shoulder;
   };
-  const forearmLayer = layerOf(depths[2] > -ASIDE_CM.arm);
+  const forearmLayer = layerOf(depths[2] > BEHIND_CM);
   return [
     part(
       limb.upper,
       'skin',
       limb.upper,
-      layerOf(depths[0] > ASIDE_CM.arm || depths[1] > ELBOW_AHEAD_CM),
+      layerOf(Math.max(depths[0], depths[1]) > AHEAD_CM),
       rows[0],
     ),
     part(limb.lower, 'skin', limb.lower, forearmLayer, rows[1]),
     part(limb.end, 'skin', limb.lower, forearmLayer, rows[2]),
   ];
+}
+
+/** Blends each arm into the neck above it and the ribs below it. */
+function shoulderRows(skeleton, camera) {
+  return LIMBS.filter(({ kind }) => kind === 'arm').flatMap(({ name, outward }) => {
+    const [joint, deltoid] = camera.ellipses(skeleton[name][0], SHOULDER_FLESH.arm);
+    const [nape, ribs] = camera.ellipses(skeleton.shoulders, SHOULDER_FLESH.trunk(outward));
+    return [
+      [nape, joint],
+      [ribs, deltoid],
+    ];
+  });
 }
 
 function trunkParts(skeleton, camera) {
@@ -74,33 +96,30 @@ function trunkParts(skeleton, camera) {
     depth: 0,
   });
   const garment = (name) =>
-    Object.entries(TORSO[name]).flatMap(([link, flesh]) =>
-      camera.ellipses(skeleton[link], [flesh]),
-    );
+    TORSO[name].flatMap(([link, flesh]) => camera.ellipses(skeleton[link], [flesh]));
   const onHead = (...names) => names.map((name) => camera.ellipses(skeleton.head, HEAD[name]));
-  const slopeTo = ([upperArm]) =>
-    camera
-      .ellipses(skeleton.shoulders, [NAPE])
-      .concat(camera.ellipses(upperArm, [LIMB_FLESH.arm[0][0]]));
 
-  const face = part('face', 'face', 'chest', ...onHead('face', 'nose'));
+  const face = part('face', 'face', 'chest', ...onHead('face', 'chin', 'nose'));
   const hair = part('hair', 'hair', 'chest', ...onHead('hair', 'bun'));
   const noseward =
     camera.point(pointOn(skeleton.head, [1, 0, 0])).depth -
     camera.point(skeleton.head.origin).depth;
   const isTurnedAway = noseward < -0.6;
   return [
-    part('shoulders', 'skin', 'chest', slopeTo(skeleton.leftArm), slopeTo(skeleton.rightArm)),
+    part('shoulders', 'skin', 'chest', ...shoulderRows(skeleton, camera)),
     part('pelvis', 'leggings', 'pelvis', garment('leggings')),
     part('chest', 'top', 'chest', garment('top')),
     part(
       'neck',
-      'neck',
+      'skin',
       'chest',
       camera.ellipses(skeleton.neck, THROAT),
       camera.ellipses(skeleton.shoulders, NECKLINE),
     ),
-    ...(isTurnedAway ? [face, hair] : [hair, face]),
+    ...(isTurnedAway ? [face, hair] : [hair, face]).map((each) => ({
+      ...each,
+      layer: LAYERS.head,
+    })),
   ];
 }
 
