@@ -42,8 +42,6 @@ export function createLocalBridge({ url, confirm }) {
       return held.map(({ purchaseId }) => ({ purchaseId, forOtherAccount: false }));
     },
 
-    sync: async () => {},
-    finish: async () => {},
     addListener: (event, listener) => ({ remove: changed.on(listener) }),
 
     /** Ends the account's subscription in the store, and tells the app that something changed. */

@@ -12,6 +12,9 @@ const COOKIE = 'mediaPass';
 const VIDEO_KEY = /^\w[\w.-]*$/;
 const posesByImageKey = new Map(poses.map((pose) => [pose.imageKey, pose]));
 
+// A refused range comes with the file's real length.
+const sendRangeHeaders = async (request, reply, error) => void reply.headers(error.headers ?? {});
+
 export default async function mediaRoutes(app, { db, settings, subscriptions }) {
   const passes = createPasses(settings.tokenSecret);
   await app.register(fastifyStatic, {
@@ -46,7 +49,12 @@ export default async function mediaRoutes(app, { db, settings, subscriptions }) 
 
   app.get(
     '/media/:key',
-    { ...PUBLIC, onRequest: authoriseByPassOrToken, preHandler: guardKey },
+    {
+      ...PUBLIC,
+      onRequest: authoriseByPassOrToken,
+      preHandler: guardKey,
+      onError: sendRangeHeaders,
+    },
     ({ params: { key } }, reply) => {
       const pose = posesByImageKey.get(key);
       reply.header('cache-control', 'private, no-cache');

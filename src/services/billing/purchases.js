@@ -1,66 +1,71 @@
 import { isPremium } from '../../schema/subscription.js';
 import { Problem } from '../../utils/Problem.js';
 
-const RETRY_MS = { first: 5000, longest: 120_000 };
+const RETRY_MS = { first: 2000, longest: 120_000 };
+
+// The server has then given the purchase to its owner, so there is nothing left to send.
+const isTaken = (problem) => problem.code === 'purchaseTaken';
 
 /**
  * Buys and restores for one account. The store remembers what was paid for, so nothing is kept
  * here: whatever it holds is sent to the server on opening, on each change, and until it arrives.
  */
 export function createPurchases({ billing, subscription, userId }) {
-  let isClosed = false;
+  let isOpen = billing.storeName !== null;
+  let retryMs = RETRY_MS.first;
   let retry;
 
   const isSubscribed = () => isPremium(subscription.store.getState().subscription);
+  const listHeld = () => billing.restore(userId, { quietly: true });
 
-  /** One bought for another account is `claimed` only at the user's request. Gives its refusal. */
-  async function submitHeld({ quietly = true, claiming = false } = {}) {
-    const held = await billing.restore(userId, { quietly });
-    const problems = [];
-    for (const { store, purchaseId, forOtherAccount, finish } of held) {
-      if (isClosed || (forOtherAccount && !claiming)) continue;
-      await subscription
-        .submitPurchase({ store, purchaseId })
-        .then(finish)
-        .catch((problem) => problems.push(problem));
+  function retryLater() {
+    clearTimeout(retry);
+    if (isOpen) retry = setTimeout(catchUp, retryMs);
+    retryMs = Math.min(2 * retryMs, RETRY_MS.longest);
+  }
+
+  /** Gives the problem, if there is one. */
+  async function deliver({ store, purchaseId, finish }) {
+    try {
+      await subscription.submitPurchase({ store, purchaseId });
+      await finish();
+    } catch (problem) {
+      if (isTaken(problem)) await finish();
+      return problem;
     }
-    const failure = problems.find(({ code }) => code !== 'purchaseTaken');
-    if (failure) throw failure;
+  }
+
+  async function submit(held) {
+    const problems = (await Promise.all(held.map(deliver))).filter(Boolean);
+    if (!problems.every(isTaken)) retryLater();
+    else retryMs = RETRY_MS.first;
     return problems[0];
   }
 
-  function catchUpAfter(delayMs) {
-    clearTimeout(retry);
-    if (isClosed) return;
-    retry = setTimeout(() => catchUp(Math.min(2 * delayMs, RETRY_MS.longest)), delayMs);
-  }
+  // What was bought for another account is claimed only when the user asks.
+  const catchUp = () =>
+    listHeld().then(
+      (held) => isOpen && submit(held.filter((each) => !each.forOtherAccount)),
+      retryLater,
+    );
 
-  const catchUp = (retryMs = RETRY_MS.first) => submitHeld().catch(() => catchUpAfter(retryMs));
-
-  /** Whether the store holds a subscription that this account can use. */
-  async function claim({ quietly }) {
-    const problem = await submitHeld({ quietly, claiming: true }).catch((failure) => {
-      if (billing.storeName) catchUpAfter(RETRY_MS.first);
-      return failure;
-    });
-    if (problem && !isSubscribed()) throw problem;
+  /** Whether the account is subscribed, by these purchases or by one on another kind of phone. */
+  async function claim(held) {
+    const problem = await submit(held);
+    if (!problem) await subscription.refresh();
+    else if (!isSubscribed()) throw problem;
     return isSubscribed();
   }
 
   async function buy(plan) {
     // Nobody should pay while the server is out of reach, or for what they already have.
-    await subscription.refresh();
-    await submitHeld({ claiming: true });
-    if (isSubscribed()) return 'subscribed';
-
+    if (await claim(await listHeld())) return 'subscribed';
     const outcome = await billing.buy(plan, userId);
     if (outcome !== 'purchased') return outcome;
-    try {
-      if (await claim({ quietly: true })) return 'subscribed';
-    } catch (problem) {
-      if (problem.code === 'purchaseTaken') throw problem;
-    }
-    catchUpAfter(RETRY_MS.first);
+    await catchUp();
+    if (isSubscribed()) return 'subscribed';
+    retryMs = RETRY_MS.first;
+    retryLater();
     throw new Problem(
       'notConfirmed',
       'Your purchase went through, but we couldn’t confirm it yet. We’ll keep trying, so there’s no need to buy again.',
@@ -68,14 +73,12 @@ export function createPurchases({ billing, subscription, userId }) {
   }
 
   async function restore() {
-    await claim({ quietly: false });
-    // It may have been bought on another kind of phone.
-    await subscription.refresh();
-    return isSubscribed() ? 'subscribed' : 'nothing';
+    const held = await billing.restore(userId, { quietly: false });
+    return (await claim(held)) ? 'subscribed' : 'nothing';
   }
 
   const stopListening = billing.onStatusChange(catchUp);
-  if (billing.storeName) catchUp();
+  if (isOpen) catchUp();
 
   return {
     storeName: billing.storeName,
@@ -84,7 +87,7 @@ export function createPurchases({ billing, subscription, userId }) {
     buy,
     restore,
     close() {
-      isClosed = true;
+      isOpen = false;
       clearTimeout(retry);
       stopListening();
     },

@@ -12,7 +12,10 @@ const STORES = {
 const unavailable = () =>
   new Problem('purchasesUnavailable', 'Purchases are unavailable in this version of the app.');
 
-/** The app's billing interface over a store's bridge, which is null where there is no store. */
+/**
+ * The app's billing interface over a store's bridge, which is null where there is no store.
+ * Only the App Store has `sync` and `finish`.
+ */
 export function createStoreBilling(bridge) {
   async function call(action, failure = 'The store isn’t answering. Please try again shortly.') {
     if (!bridge) throw unavailable();
@@ -45,13 +48,13 @@ export function createStoreBilling(bridge) {
      */
     restore: (accountId, { quietly }) =>
       call(async () => {
-        if (!quietly) await bridge.sync();
+        if (!quietly) await bridge.sync?.();
         const held = await bridge.purchases(accountId);
         return held.map(({ purchaseId, forOtherAccount }) => ({
           store: bridge.store,
           purchaseId,
           forOtherAccount,
-          finish: () => call(() => bridge.finish(purchaseId)),
+          finish: () => bridge.finish?.(purchaseId),
         }));
       }),
 
