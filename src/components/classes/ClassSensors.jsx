@@ -4,6 +4,7 @@ import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import Section from '@/components/common/Section';
 import Text from '@/components/common/Text';
+import PlacementDiagram from '@/components/sensors/PlacementDiagram';
 import { usePairedSlots } from '@/hooks/usePairedSlots';
 import { countOf } from '@/utils/format';
 
@@ -27,7 +28,9 @@ export default function ClassSensors({ poses }) {
     <Section title="Sensors">
       <Card>
         <Text>{describeChecks(poses, rules, pairedSlots)}</Text>
-        {/*DIAGRAM*/}
+        {rules.length > 0 && (
+          <PlacementDiagram slots={slotsByUsefulness(rules)} pairedSlots={pairedSlots} />
+        )}
         {pairedSlots.length === 0 && (
           <Button
             variant="secondary"

@@ -32,7 +32,7 @@ export default function Gauges({ practice }) {
     ...describeClock(status, view),
     ...describeForm(view),
     score: view.score,
-    hasSensors: view.sensors.sensorCount > 0,
+    hasSensors: view.sensors.trackedSlots.length > 0,
   }));
   const { color = 'inkSoft' } = gauges;
   return (

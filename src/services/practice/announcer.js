@@ -56,7 +56,7 @@ export function createAnnouncer({ voice, haptics, settings }) {
       if (!hasVideo) narration[event.kind]?.(event);
     },
 
-    mentionSensors({ lostSlots, slotsToCheck }, nowMs) {
+    mentionSensors({ lostSlots, slotsToCheck, lowBatterySlots }, nowMs) {
       for (const slot of lostSinceMs.keys())
         if (!lostSlots.includes(slot)) lostSinceMs.delete(slot);
       for (const slot of lostSlots) if (!lostSinceMs.has(slot)) lostSinceMs.set(slot, nowMs);
@@ -66,6 +66,7 @@ export function createAnnouncer({ voice, haptics, settings }) {
         longLost,
         (sensors) => `I’ve lost your ${sensors}. Carry on while I reconnect.`,
       );
+      mentionOnce('battery', lowBatterySlots, (sensors) => `Charge your ${sensors} after class.`);
       mentionOnce('check', slotsToCheck, (sensors) => `When you can, check your ${sensors}.`);
     },
   };

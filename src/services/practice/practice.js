@@ -95,7 +95,8 @@ export function startPractice({
   function resume() {
     const { step, phase, sensors } = store.getState().view;
     // Walking back from the phone must not be scored as the pose.
-    if (phase === 'hold' && sensors.sensorCount > 0) countIn(`Come back into ${step.pose.name}.`);
+    if (phase === 'hold' && sensors.trackedSlots.length > 0)
+      countIn(`Come back into ${step.pose.name}.`);
     else run();
   }
 
@@ -123,7 +124,7 @@ export function startPractice({
     if (!outcome || is('ended')) return end();
     sensing.track(outcome.standing);
     const sensors = sensing.status();
-    sensorsUsed = Math.max(sensorsUsed, sensors.sensorCount);
+    sensorsUsed = Math.max(sensorsUsed, sensors.trackedSlots.length);
     store.setState(({ view }) => ({ warmUp: null, view: { ...view, sensors } }));
   }
 

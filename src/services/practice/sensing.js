@@ -1,8 +1,10 @@
 // A class's hold on the sensors: their samples in, the body and their troubles out.
 import { slotsByUsefulness } from '../../coach/coverage.js';
 import { createBodyTracker } from '../../coach/tracking/bodyTracker.js';
-import { LIMITS } from '../../schema/limits.js';
 import { SLOTS } from '../../schema/slots.js';
+
+// Long enough to outlast the calibration, when most batteries are first read.
+const BATTERY_WARNING_MS = 45_000;
 
 export function startSensing({ kit, rules }) {
   const sensorAt = (slot) => kit.store.getState().sensors.find(({ bodySlot }) => bodySlot === slot);
@@ -10,9 +12,11 @@ export function startSensing({ kit, rules }) {
   let tracker = null;
   let trackedSlots = [];
   let release = null;
+  const lowSinceMs = {};
 
   const subscriptions = [
     kit.onSample((slot, tMs, quat) => tracker?.addSample(slot, tMs, quat)),
+    kit.onLowBattery(({ slot }) => (lowSinceMs[slot] = performance.now())),
     kit.onRestart((slot) => tracker?.restart(slot)),
   ];
 
@@ -37,10 +41,11 @@ export function startSensing({ kit, rules }) {
     bodyAt: (nowMs) => tracker?.bodyAt(nowMs) ?? {},
 
     status: () => ({
-      sensorCount: trackedSlots.length,
+      trackedSlots,
+      isRadioOff: kit.store.getState().radio === 'off',
       lostSlots: trackedSlots.filter((slot) => sensorAt(slot)?.link !== 'live'),
       lowBatterySlots: trackedSlots.filter(
-        (slot) => (sensorAt(slot)?.lastBattery ?? 100) < LIMITS.lowBatteryPercent,
+        (slot) => performance.now() - lowSinceMs[slot] < BATTERY_WARNING_MS,
       ),
       slotsToCheck: tracker?.slotsToCheck() ?? [],
     }),

@@ -1,0 +1,41 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+
+export const DEV_ROOT = import.meta.dirname;
+export const APP_ROOT = join(DEV_ROOT, '..');
+export const CACHE = join(APP_ROOT, '.cache');
+
+const CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+const UNATTENDED = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};
+
+export const spawnExpo = (args, { env, ...options }) =>
+  spawn(process.execPath, [CLI, ...args], {
+    env: { ...process.env, ...UNATTENDED, ...env },
+    ...options,
+  });
+
+/** Runs an Expo command to its end, and gives what it printed. */
+export async function runExpo(args, options) {
+  const child = spawnExpo(args, options);
+  const [printed, complaints, [status]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'close'),
+  ]);
+  if (status !== 0) throw new Error(`expo ${args.join(' ')} failed:\n${printed}${complaints}`);
+  return printed;
+}
+
+/** Builds the dev entry for the browser, and gives its folder. */
+export async function exportDevEntry() {
+  await runExpo(['export', '--platform', 'web'], { cwd: DEV_ROOT });
+  return join(DEV_ROOT, 'dist');
+}

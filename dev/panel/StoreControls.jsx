@@ -1,0 +1,8 @@
+export default function StoreControls({ storeBridge, userId }) {
+  return (
+    <fieldset>
+      <legend>Store</legend>
+      <button onClick={() => storeBridge.expire(userId)}>Let the subscription expire</button>
+    </fieldset>
+  );
+}
