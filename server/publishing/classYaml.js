@@ -24,6 +24,7 @@ export function parseClassYaml(text) {
   const tidied = text
     .replace(/\r\n?/g, '\n')
     .replace(/\p{Space_Separator}/gu, ' ')
+    .replace(/^```\w* *$/gm, '')
     .split('\n')
     .map((line) => line.replace(FIELD_LINE, straighten));
   const lineCounter = new LineCounter();

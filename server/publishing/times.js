@@ -13,7 +13,7 @@ export const roundTime = (seconds) => Math.round(seconds * 1000) / 1000;
 
 /** A time as people write it ("90", "1:30", "30 s", "1 min 30 s"), in seconds. */
 export const secondsSchema = z.string().transform((written, context) => {
-  const text = written.toLowerCase().replace(/,(?!\d{3})/, '.');
+  const text = written.replace(/,(?!\d{3})/, '.');
   const parts = text.match(CLOCK) ?? text.match(WITH_UNITS);
   if (CLOCK_OR_DECIMAL.test(text)) {
     const clock = text.replace('.', ':');
