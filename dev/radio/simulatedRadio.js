@@ -6,14 +6,13 @@ import { createSimulatedLink } from './simulatedLink.js';
 import { createSimulatedScan } from './simulatedScan.js';
 
 /**
- * `rateHz` overrides the rate that the app sets. `gatt133Share` of attempts are refused, and an
- * attempt beyond `maxLinks` hangs. With `mustScanFirst`, an ID is unknown until a scan, as on iOS.
+ * `rateHz` overrides the rate that the app sets. An attempt beyond `maxLinks` hangs.
+ * With `mustScanFirst`, an ID is unknown until a scan, as on iOS.
  */
 export function createSimulatedRadio({
   random,
   devices: descriptions,
   rateHz,
-  gatt133Share = 0,
   maxLinks = Infinity,
   mustScanFirst = false,
 }) {
@@ -25,6 +24,7 @@ export function createSimulatedRadio({
   const subscriptions = new Set();
   let state = 'PoweredOn';
   let locationOn = true;
+  let gatt133Share = 0;
   let overlaps = 0;
 
   const connectedIds = () => [...links.keys()].filter((id) => links.get(id).connected);
@@ -102,6 +102,10 @@ export function createSimulatedRadio({
       state = next;
       stateChanges.emit(state);
       if (radioObstacle()) links.forEach((link) => link.end(bleError(state)));
+    },
+    /** The share of connection attempts that are refused. */
+    setGatt133Share(share) {
+      gatt133Share = share;
     },
     /** Android 11 and older cannot scan while location is off. */
     setLocationOn(on) {

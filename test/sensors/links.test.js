@@ -4,7 +4,7 @@ import { SLOTS } from '../../src/schema/slots.js';
 import { startSensorRig } from '../support/sensorRig.js';
 
 test('connects one at a time in the order asked, through GATT 133 on a quarter of attempts', async (t) => {
-  const rig = await startSensorRig(t, { worn: SLOTS, radio: { gatt133Share: 0.25 } });
+  const rig = await startSensorRig(t, { worn: SLOTS, gatt133Share: 0.25 });
   const attempts = t.mock.method(rig.radio.createManager(), 'connectToDevice');
   const order = SLOTS.slice(2).reverse();
   rig.kit.acquire(order);
@@ -149,7 +149,7 @@ test('keeps the links between two screens, and lets everything go soon after the
 });
 
 test('leaves nothing behind, at whatever moment of connecting it is released', async (t) => {
-  const rig = await startSensorRig(t, { radio: { gatt133Share: 0.25, rateHz: 2 } });
+  const rig = await startSensorRig(t, { gatt133Share: 0.25, radio: { rateHz: 2 } });
   for (let seconds = 0; seconds < 2; seconds += 0.07) {
     const release = rig.kit.acquire();
     await rig.wait(seconds);

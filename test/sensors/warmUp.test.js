@@ -121,7 +121,7 @@ test('left unanswered, it goes on with the others but never with none', async (t
 });
 
 test('ten sensors that are slow to connect are all waited for', async (t) => {
-  const rig = await startSensorRig(t, { worn: SLOTS, radio: { gatt133Share: 0.25 } });
+  const rig = await startSensorRig(t, { worn: SLOTS, gatt133Share: 0.25 });
   const run = begin(rig);
   await run.until('done');
   assert.deepEqual(run.calibrated(), SLOTS);

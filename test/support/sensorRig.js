@@ -64,6 +64,7 @@ export async function startSensorRig(t, options = {}) {
     devices: [...devices, ...others],
     ...options.radio,
   });
+  radio.setGatt133Share(options.gatt133Share ?? 0);
   const sensors = createSensorService({
     createBleManager: radio.createManager,
     async askPermission() {
