@@ -1,7 +1,9 @@
 // Writes a page of figures to look over: node dev/contactSheet.js [pattern of pose ids] > sheet.html
 import { poses } from '../content/index.js';
-import { drawFigure, drawLiveFigure } from '../src/coach/figure/drawFigure.js';
+import { drawFigure } from '../src/coach/figure/drawFigure.js';
+import { drawLiveFigure } from '../src/coach/figure/drawLiveFigure.js';
 import { drawingToSvg } from '../src/coach/figure/svg.js';
+import { postureToBody } from '../src/coach/posture.js';
 import colors from '../src/constants/colors.js';
 import { breakRule } from './simulation/formFaults.js';
 
@@ -14,8 +16,17 @@ function faultPictures(pose) {
       .filter(([, cue]) => cue)
       .map(([direction, cue]) => {
         const body = breakRule(pose, rule, direction, 10);
-        return picture('fault', drawLiveFigure(pose.posture, body, rule.requiredSlots), cue);
+        return picture('fault', drawLiveFigure(pose, body, rule.requiredSlots), cue);
       }),
+  );
+}
+
+function trunkOnlyPicture(pose) {
+  const { chest, pelvis } = postureToBody(pose.easierPosture);
+  return picture(
+    'trunk',
+    drawLiveFigure(pose, { chest, pelvis }),
+    `${pose.name}: easier, two sensors`,
   );
 }
 
@@ -32,5 +43,6 @@ ${[
   ...chosen.map((pose) =>
     picture('easier', drawFigure(pose.easierPosture), `${pose.name}: ${pose.easierOption}`),
   ),
+  ...chosen.map(trunkOnlyPicture),
   ...chosen.flatMap(faultPictures),
 ].join('\n')}`);

@@ -1,6 +1,6 @@
-import { armLevel, elbowStraight, shoulderOver } from '../rules/arms.js';
+import { armLevel, elbowStraight, shoulderOver, shouldersOver } from '../rules/arms.js';
 import { around, within } from '../rules/bands.js';
-import { hipOverKnee, legLifted } from '../rules/legs.js';
+import { hipsOverKnees, legLifted } from '../rules/legs.js';
 import { both } from '../rules/sides.js';
 import { backLong, hipsLevel, shouldersLevel, shouldersLevelInFold } from '../rules/trunk.js';
 import { KNEELING_LEG, SIDE_ON, SUPPORTING_ARM } from '../shapes.js';
@@ -11,12 +11,7 @@ const ON_ALL_FOURS = {
   legs: KNEELING_LEG,
   arms: SUPPORTING_ARM,
 };
-const STEADY_BASE = [
-  hipsLevel(),
-  shouldersLevel(),
-  ...both(hipOverKnee),
-  ...both(shoulderOver, 'wrist'),
-];
+const STEADY_BASE = [hipsLevel(), shouldersLevel(), hipsOverKnees(), shouldersOver('wrist')];
 
 export default [
   {
@@ -27,7 +22,7 @@ export default [
     easierOption: 'For tender wrists, walk your hands a little forward.',
     posture: ON_ALL_FOURS,
     easier: { trunk: { lean: 80 }, arms: { lift: 13, planted: 0 } },
-    rules: [backLong(30), hipsLevel(), ...both(hipOverKnee), ...both(shoulderOver, 'wrist')],
+    rules: [backLong(34), hipsLevel(), shouldersLevel(), hipsOverKnees(), shouldersOver('wrist')],
   },
   {
     family: 'cat',
@@ -89,7 +84,7 @@ export default [
       arms: { lift: 56, bend: 28, planted: 0 },
     },
     easier: { trunk: { lean: 111 }, arms: { lift: 20, bend: 68, planted: 0 } },
-    rules: [hipsLevel(), shouldersLevelInFold(), ...both(hipOverKnee, 28)],
+    rules: [hipsLevel(), shouldersLevelInFold(), hipsOverKnees(28)],
   },
   {
     family: 'downward-dog',

@@ -4,7 +4,7 @@ import { kneeStraight, kneeTracking, legLifted } from '../rules/legs.js';
 import {
   backLong,
   chestCentred,
-  chestSquare,
+  chestOpen,
   chestUpright,
   hipsLevel,
   shouldersLevel,
@@ -44,8 +44,8 @@ export default [
     name: 'Tree',
     sanskritName: 'Vrksasana',
     instruction:
-      'Stand on your left leg. Rest your right foot on your calf or thigh, and bring your palms together.',
-    easierOption: 'For balance, keep your right toes on the mat.',
+      'Stand on your left leg. Rest your right foot on your calf or thigh, and join your palms overhead.',
+    easierOption: 'Or keep your toes down, and your hands at your heart.',
     caution: 'Keep your foot off the knee itself.',
     posture: {
       pelvis: { side: 4 },
@@ -186,7 +186,7 @@ export default [
         below: 'Lift your hips away from the mat.',
         above: 'Lower your hips in line with your shoulders.',
       },
-      chestSquare(within(28)),
+      chestOpen(within(28)),
       shoulderOver('left', 'wrist', 32),
       armRaised('right', 40),
     ],

@@ -1,9 +1,15 @@
 import { within } from '../rules/bands.js';
-import { hipOverKnee, kneeOverAnkle, kneeStraight, kneeTracking } from '../rules/legs.js';
-import { both } from '../rules/sides.js';
+import {
+  hipOverKnee,
+  hipsOverKnees,
+  kneeOverAnkle,
+  kneeStraight,
+  kneeTracking,
+} from '../rules/legs.js';
 import {
   chestCentred,
   chestInLine,
+  chestOpen,
   chestSquare,
   chestUpright,
   hipsLevel,
@@ -69,7 +75,7 @@ export default [
     },
     rules: [
       chestInLine([-34, 30]),
-      chestSquare([-34, 24]),
+      chestOpen([-34, 24]),
       hipOverKnee('right'),
       kneeStraight('left', 34),
     ],
@@ -100,7 +106,7 @@ export default [
       shouldersLevel(within(16)),
       hipsLevel(within(12)),
       chestSquare(within(24)),
-      ...both(hipOverKnee),
+      hipsOverKnees(),
     ],
   },
 ];

@@ -5,7 +5,7 @@ import { both } from '../rules/sides.js';
 import {
   chestCentred,
   chestInLine,
-  chestSquare,
+  chestOpen,
   chestUpright,
   hipsLevel,
   shouldersStacked,
@@ -137,7 +137,7 @@ export default [
     },
     rules: [
       shouldersStacked(64),
-      chestSquare([-50, 18]),
+      chestOpen([-50, 18]),
       kneeBent('left', around(76, 36)),
       kneeOverAnkle('left'),
       kneeTracking('left'),
@@ -172,7 +172,7 @@ export default [
     },
     rules: [
       shouldersStacked(58),
-      chestSquare([-50, 18]),
+      chestOpen([-50, 18]),
       kneeStraight('right'),
       kneeTracking('left', within(22)),
       armRaised('right', 36),

@@ -1,4 +1,4 @@
-import { shoulderOver } from '../rules/arms.js';
+import { shouldersOver } from '../rules/arms.js';
 import { kneeStraight, legGrounded } from '../rules/legs.js';
 import { both } from '../rules/sides.js';
 import { backLong, hipsGrounded, hipsLevel, shouldersLevel } from '../rules/trunk.js';
@@ -25,7 +25,7 @@ export default [
     caution: 'Rest if your wrists or lower back hurt.',
     posture: { view: SIDE_ON, trunk: { lean: 75 }, legs: { lift: -72 }, arms: SUPPORTING_ARM },
     easier: { trunk: { lean: 66 }, legs: { lift: -39, bend: 50, point: 62 } },
-    rules: [bodyLine([53, 97]), backLong(27), hipsLevel(), ...both(shoulderOver, 'wrist')],
+    rules: [bodyLine([53, 97]), backLong(29), hipsLevel(), shouldersOver('wrist')],
   },
   {
     family: 'forearm-plank',
@@ -41,7 +41,7 @@ export default [
       arms: { bend: 88, planted: 0 },
     },
     easier: { trunk: { lean: 82 }, legs: { lift: -60, bend: 29, point: 62 } },
-    rules: [bodyLine([68, 108]), backLong(27), hipsLevel(), ...both(shoulderOver, 'elbow')],
+    rules: [bodyLine([68, 108]), backLong(29), hipsLevel(), shouldersOver('elbow')],
   },
   {
     family: 'sphinx',

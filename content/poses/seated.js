@@ -1,6 +1,4 @@
 import { within } from '../rules/bands.js';
-import { legLifted } from '../rules/legs.js';
-import { both } from '../rules/sides.js';
 import {
   backLong,
   chestCentred,
@@ -140,9 +138,16 @@ export default [
         below: 'Lift your chest a little higher.',
         above: 'Lean your chest back a little.',
       },
-      backLong(46, 'Broaden your chest and flatten your back.'),
+      backLong(52, 'Broaden your chest and flatten your back.'),
       shouldersLevel(within(14)),
-      ...both(legLifted, [110, 168], 'knee'),
+      {
+        angle: 'leftThighTilt',
+        band: [110, 168],
+        label: 'Knee height',
+        aim: 'Hold your knees at a steady height.',
+        below: 'Lift both knees a little higher.',
+        above: 'Lower both knees, away from your chest.',
+      },
     ],
   },
 ];

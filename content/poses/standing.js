@@ -1,18 +1,18 @@
 import { armLevel, armRaised } from '../rules/arms.js';
 import { around, within } from '../rules/bands.js';
-import { kneeBent, kneeTracking } from '../rules/legs.js';
+import { kneeTracking, kneesBent } from '../rules/legs.js';
 import { both } from '../rules/sides.js';
 import {
   chestCentred,
   chestInLine,
   chestLeaning,
-  chestSquare,
+  chestOpen,
   chestUpright,
   chestUprightArmsRaised,
   hipsLevel,
   shouldersLevel,
 } from '../rules/trunk.js';
-import { HAND_AT_HEART, SIDE_ON, STANDING_LEG } from '../shapes.js';
+import { SIDE_ON, STANDING_LEG } from '../shapes.js';
 
 export default [
   {
@@ -62,7 +62,7 @@ export default [
     },
     rules: [
       chestInLine([-26, 19]),
-      chestSquare(within(24)),
+      chestOpen(within(24)),
       hipsLevel([-20, 12]),
       armRaised('right', 58),
     ],
@@ -85,8 +85,9 @@ export default [
     easier: { trunk: { lean: 18 }, legs: { lift: 34, bend: 54, planted: 0 } },
     rules: [
       chestLeaning([3, 51]),
+      chestCentred(16),
       hipsLevel(within(14)),
-      ...both(kneeBent, [38, 118]),
+      kneesBent([38, 118]),
       ...both(kneeTracking, [-24, 18]),
     ],
   },

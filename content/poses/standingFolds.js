@@ -32,7 +32,8 @@ export default [
     family: 'half-lift',
     name: 'Halfway Lift',
     sanskritName: 'Ardha Uttanasana',
-    instruction: 'Hands on your shins, reach your chest forward until your back is long and flat.',
+    instruction:
+      'Stand with your hands on your shins. Reach your chest forward until your back is long and flat.',
     easierOption: 'Bend your knees, and rest your hands on your thighs.',
     posture: {
       view: SIDE_ON,
@@ -49,7 +50,7 @@ export default [
       arms: { lift: -47, bend: 51 },
     },
     rules: [
-      backLong(42, 'Soften your knees and flatten your back.'),
+      backLong(45, 'Soften your knees and flatten your back.'),
       hipsLevel(),
       shouldersLevelInFold(),
       ...both(kneeTracking, [-20, 16]),

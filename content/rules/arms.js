@@ -38,3 +38,10 @@ export const shoulderOver = (side, support, deg = 28) => ({
   above: `Stack your ${side} shoulder over your ${support}.`,
   safety: true,
 });
+
+export const shouldersOver = (support) => ({
+  ...shoulderOver('left', support),
+  label: `Shoulders over ${support}s`,
+  aim: `Keep your shoulders over your ${support}s.`,
+  above: `Stack your shoulders over your ${support}s.`,
+});

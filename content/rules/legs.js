@@ -10,6 +10,15 @@ export const kneeBent = (side, band) => ({
   above: `Straighten your ${side} knee a little.`,
 });
 
+// Where both sides move as one, the left is measured and the cue speaks of both.
+export const kneesBent = (band) => ({
+  ...kneeBent('left', band),
+  label: 'Knee bend',
+  aim: 'Keep a steady bend in your knees.',
+  below: 'Bend both knees a little more.',
+  above: 'Straighten both knees a little.',
+});
+
 export const kneeStraight = (side, deg = 28) => ({
   angle: `${side}KneeFlexion`,
   band: within(deg),
@@ -65,6 +74,13 @@ export const hipOverKnee = (side, deg = 24) => ({
   aim: `Keep your ${side} hip over your knee.`,
   below: null,
   above: `Stack your ${side} hip over your knee.`,
+});
+
+export const hipsOverKnees = (deg) => ({
+  ...hipOverKnee('left', deg),
+  label: 'Hips over knees',
+  aim: 'Keep your hips over your knees.',
+  above: 'Stack your hips over your knees.',
 });
 
 export const hipsSquare = (band) => ({

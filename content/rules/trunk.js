@@ -44,13 +44,21 @@ export const chestInLine = (band) => ({
   above: 'Draw your shoulders back and open your chest.',
 });
 
-export const chestSquare = (band = within(22)) => ({
+export const chestSquare = (band) => ({
   angle: 'spineTwist',
   band,
   label: 'Chest in line with hips',
   aim: 'Face your chest the same way as your hips.',
   below: 'Turn your chest a little to the left.',
   above: 'Turn your chest a little to the right.',
+});
+
+/** The same check for poses that lean to the left, where "left" and "right" are hard to follow. */
+export const chestOpen = (band) => ({
+  ...chestSquare(band),
+  aim: 'Keep your chest from turning to the floor.',
+  below: 'Ease your right shoulder forward a little.',
+  above: 'Ease your right shoulder back a little.',
 });
 
 // The measure has no sign, so the cue must suit a sagging back and a rounded one.

@@ -1,43 +1,21 @@
 // Bodies that get one thing wrong, found by trying the movements that a person could make.
 import { measureAngle } from '../../src/coach/angles.js';
-import { LIMBS, postureToBody } from '../../src/coach/posture.js';
-import { X, Y, Z, compose, inverse, rotate, turnAbout, wrapDeg } from '../../src/coach/rotation.js';
+import { buildSkeleton } from '../../src/coach/figure/skeleton.js';
+import { postureToBody } from '../../src/coach/posture.js';
+import { wrapDeg } from '../../src/coach/rotation.js';
+import { LIMB_MOVEMENTS, TRUNK_MOVEMENTS, bendsBackwards, move } from './movements.js';
 
-const SEARCH = { stepDeg: 3, limitDeg: 150, halvings: 8, closeEnoughDeg: 0.5 };
-// The sine of the few degrees that a knee or elbow can go past straight.
-const PAST_STRAIGHT = 0.09;
+const SEARCH = { stepDeg: 8, limitDeg: 150, halvings: 9, closeEnoughDeg: 0.5 };
+// Equally awkward: moving this far, leaving the mat by this much, and nearing another band's edge.
+const AWKWARD = { movedDeg: 30, offMatCm: 10, marginDeg: 8 };
+// A joint this near the lowest one is taken to be resting on the mat.
+const RESTING_CM = 16;
+const ADJUSTMENTS_DEG = [8, 16, 26].flatMap((deg) => [deg, -deg]);
 
-// Each turns `slots` together about an axis of the first. Knees and elbows only hinge.
-const about = (axes, ...slots) => axes.map((axis) => ({ axis, slots }));
-const MOVEMENTS = [
-  ...about([X, Y, Z], 'chest'),
-  ...about([X, Y, Z], 'pelvis'),
-  ...about([X, Y, Z], 'pelvis', 'chest'),
-  ...LIMBS.flatMap(({ upper, lower }) => [
-    ...about([X, Y], upper, lower),
-    ...about([X], lower, upper),
-    ...about([Y], upper),
-    ...about([Y], lower),
-  ]),
-];
-
-function move(body, { axis, slots }, deg) {
-  const turn = turnAbout(rotate(body[slots[0]].segmentToWorld, axis), deg);
-  const moved = { ...body };
-  for (const slot of slots) {
-    moved[slot] = { ...body[slot], segmentToWorld: compose(turn, body[slot].segmentToWorld) };
-  }
-  return moved;
-}
-
-const bendsBackwards = (body) =>
-  LIMBS.some(({ upper, lower, hinge }) => {
-    const lowerToUpper = compose(inverse(body[upper].segmentToWorld), body[lower].segmentToWorld);
-    return hinge * rotate(lowerToUpper, Z)[0] < -PAST_STRAIGHT;
-  });
-
-const missDeg = (rule, body) =>
+const offTargetDeg = (rule, body) =>
   wrapDeg((measureAngle(rule.jointAngle, body) ?? NaN) - rule.targetDeg);
+
+const cheapest = (options) => options.reduce((best, each) => (each.cost < best.cost ? each : best));
 
 /** Goes one way for as long as that helps, and stops where nothing is left to go. */
 function amountDeg(shortfallAt, sign) {
@@ -57,39 +35,61 @@ function amountDeg(shortfallAt, sign) {
   return reached;
 }
 
+/** Rates a body by how far it has left the mat and how near it comes to breaking the pose's other rules. */
+function awkwardnessIn(pose, brokenRule, reference) {
+  const heightsOf = (body) =>
+    Object.values(buildSkeleton(body, pose.posture))
+      .flat()
+      .map(({ origin }) => origin[2]);
+  const before = heightsOf(reference);
+  const restingBelow = Math.min(...before) + RESTING_CM;
+  const otherRules = pose.rules.filter(({ id }) => id !== brokenRule.id);
+
+  return (body, movedDeg) => {
+    const rises = heightsOf(body).flatMap((height, joint) =>
+      before[joint] < restingBelow ? height - before[joint] : [],
+    );
+    return otherRules.reduce(
+      (sum, rule) =>
+        sum + (offTargetDeg(rule, body) / (rule.toleranceDeg - AWKWARD.marginDeg) || 0) ** 8,
+      Math.abs(movedDeg) / AWKWARD.movedDeg +
+        (Math.max(...rises) - Math.min(...rises)) / AWKWARD.offMatCm,
+    );
+  };
+}
+
 /**
  * The pose's body with this rule's angle `beyondDeg` outside its band, or as far out as a body goes.
- * Of the movements that get there, it takes the smallest that disturbs the other rules least.
+ * It takes the least awkward movement that gets there, then lets the other limbs find the mat again.
  */
 export function breakRule(pose, rule, direction, beyondDeg) {
   const reference = postureToBody(pose.posture);
+  const awkwardness = awkwardnessIn(pose, rule, reference);
   const shortfallOf = (body) =>
-    rule.toleranceDeg + beyondDeg - (direction === 'above' ? 1 : -1) * missDeg(rule, body);
-  const disturbanceOf = (body) =>
-    pose.rules
-      .filter((other) => other.id !== rule.id)
-      .reduce(
-        (sum, other) => sum + (Math.abs(missDeg(other, body)) / other.toleranceDeg || 0) ** 4,
-        0,
-      );
+    rule.toleranceDeg + beyondDeg - (direction === 'above' ? 1 : -1) * offTargetDeg(rule, body);
+  const changesRule = ({ slots }) => slots.some((slot) => rule.requiredSlots.includes(slot));
+  const attempt = (from, movement, deg) => {
+    const body = move(from, movement, deg);
+    return bendsBackwards(body) ? [] : { body, cost: awkwardness(body, deg) };
+  };
 
-  const attempts = MOVEMENTS.filter(({ slots }) =>
-    slots.some((slot) => rule.requiredSlots.includes(slot)),
-  )
-    .flatMap((movement) =>
-      [1, -1].map((sign) => {
-        const deg = amountDeg((amount) => shortfallOf(move(reference, movement, amount)), sign);
-        const body = move(reference, movement, deg);
-        return {
-          body,
-          shortfall: shortfallOf(body),
-          cost: Math.abs(deg) / 20 + disturbanceOf(body),
-        };
-      }),
-    )
-    .filter(({ body }) => !bendsBackwards(body));
-  const closest = Math.min(...attempts.map(({ shortfall }) => shortfall));
-  return attempts
-    .filter(({ shortfall }) => shortfall <= closest + SEARCH.closeEnoughDeg)
-    .reduce((best, attempt) => (attempt.cost < best.cost ? attempt : best)).body;
+  const faults = [...TRUNK_MOVEMENTS, ...LIMB_MOVEMENTS].filter(changesRule).flatMap((movement) =>
+    [1, -1].flatMap((sign) =>
+      attempt(
+        reference,
+        movement,
+        amountDeg((deg) => shortfallOf(move(reference, movement, deg)), sign),
+      ),
+    ),
+  );
+  const closest = Math.min(...faults.map(({ body }) => shortfallOf(body)));
+  const fault = cheapest(
+    faults.filter(({ body }) => shortfallOf(body) <= closest + SEARCH.closeEnoughDeg),
+  );
+
+  return LIMB_MOVEMENTS.filter((movement) => !changesRule(movement)).reduce(
+    (body, movement) =>
+      cheapest([0, ...ADJUSTMENTS_DEG].flatMap((deg) => attempt(body, movement, deg))).body,
+    fault.body,
+  );
 }

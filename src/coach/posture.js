@@ -17,6 +17,8 @@ export const LIMBS = SIDES.flatMap((side) => {
   return [limb('Leg', 'Thigh', 'Shin', 'Foot', 1), limb('Arm', 'UpperArm', 'Wrist', 'Hand', -1)];
 });
 
+export const ARMS = LIMBS.filter(({ kind }) => kind === 'arm');
+
 export const trunkRotation = ({ lean, side, turn }) =>
   compose(turnAbout(Y, lean), turnAbout(X, -side), turnAbout(Z, turn));
 

@@ -19,11 +19,7 @@ const figureColors = {
     top: ['#A5ADBA'],
     leggings: ['#9AA3B1', '#B9C0CB'],
   },
-  highlighted: {
-    skin: ['#F59E0B', '#F8B23A'],
-    top: ['#F59E0B'],
-    leggings: ['#E28506', '#F4AB35'],
-  },
+  highlighted: { skin: ['#FFB81F'], top: ['#FFB81F'], leggings: ['#FFB81F'], rim: [colors.adjust] },
 };
 
 export default figureColors;

@@ -22,8 +22,8 @@ const ball = (x, z, radius) => [x, 0, z, radius, radius, radius];
 export const TORSO = {
   leggings: [
     ['hips', [-1.2, 0, 0.5, 10.6, 16.7, 10]],
-    ['belly', [-0.2, 0, 0, 9.5, 14.4, 6]],
-    ['waist', [0.5, 0, 0, 8, 11.8, 3]],
+    ['belly', [0, 0, -0.5, 9.6, 14.6, 2]],
+    ['belly', [0.2, 0, 3.4, 8.9, 13.3, 0.6]],
   ],
   top: [
     ['belly', [0.2, 0, 3, 9.1, 13.6, 0.6]],
@@ -69,8 +69,8 @@ export const SHOULDER_FLESH = {
   ],
 };
 export const NECKLINE = [
-  [-0.2, 0, 5.6, 4.6, 7, 2],
-  [2.8, 0, 1.6, 4.2, 6.6, 5],
+  [-0.2, 0, 5.8, 4.4, 7, 1.8],
+  [3.8, 0, 2.4, 2.8, 6.4, 5.2],
 ];
 export const THROAT = [[-0.4, 0, 2.4, 4.6, 5.4, 1.5], ball(0, 5.4, 3.8), ball(0.3, 10, 4)];
 export const HEAD = {

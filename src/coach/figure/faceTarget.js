@@ -17,7 +17,6 @@ function bestTurn(slots, body, target) {
   return turnAbout(Z, toDegree(Math.atan2(sine, cosine)));
 }
 
-/** A ten-slot body: the measured segments turned to the target's facing, and the target's own elsewhere. */
 export function faceTarget(body, target) {
   const measured = Object.keys(body);
   const sharedTurn = bestTurn(
@@ -25,7 +24,7 @@ export function faceTarget(body, target) {
     body,
     target,
   );
-  const faced = { ...target };
+  const faced = {};
   for (const slot of measured) {
     const turn = body[slot].headingKnown ? sharedTurn : bestTurn([slot], body, target);
     faced[slot] = { segmentToWorld: compose(turn, body[slot].segmentToWorld) };

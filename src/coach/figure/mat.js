@@ -36,7 +36,7 @@ export function drawMat(figure, aboveDeg) {
       [left, drop + near],
     ]);
   return {
-    bounds: { left, right, bottom: near + MAT.thickness },
+    bounds: { left, right, top: -near, bottom: near + MAT.thickness },
     shapes: [
       { key: 'matEdge', fill: figureColors.matEdge, d: sheet(MAT.thickness) },
       { key: 'mat', fill: figureColors.mat, d: sheet(0) },

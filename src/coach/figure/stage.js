@@ -12,5 +12,5 @@ export function stageBody(body, posture, view) {
   const skeleton = buildSkeleton(body, posture);
   const floorZ = -boundsOfParts(dressSkeleton(skeleton, LEVEL_CAMERA)).bottom;
   const camera = createCamera(view, floorZ);
-  return { skeleton, camera, parts: dressSkeleton(skeleton, camera) };
+  return { body, posture, view, skeleton, floorZ, camera, parts: dressSkeleton(skeleton, camera) };
 }

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { drawFigure, drawLiveFigure } from '@/coach/figure/drawFigure';
+import { drawFigure } from '@/coach/figure/drawFigure';
+import { drawLiveFigure } from '@/coach/figure/drawLiveFigure';
 
 /** A pose's picture, as large as fits the box that `style` gives it. With `body`, the live view. */
 export default function Figure({ pose, body, highlightSlots, style }) {
   const { viewBox, shapes } = body
-    ? drawLiveFigure(pose.posture, body, highlightSlots)
+    ? drawLiveFigure(pose, body, highlightSlots)
     : drawFigure(pose.posture);
   return (
     <View style={style} aria-hidden>
