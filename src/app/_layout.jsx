@@ -33,7 +33,7 @@ export default function RootLayout() {
           <Stack.Screen name="designer/[id]" />
           <Stack.Screen name="sensors/index" />
           <Stack.Screen name="sensors/pair" />
-          <Stack.Screen name="sensors/calibrate" />
+
           <Stack.Screen name="paywall" />
         </Stack.Protected>
         <Stack.Protected guard={access !== 'signedOut'}>

@@ -3,9 +3,9 @@ import { Linking } from 'react-native';
 import Button from '@/components/common/Button';
 import Page from '@/components/common/Page';
 import CheckoutOutcome from '@/components/paywall/CheckoutOutcome';
-import { describeSubscription } from '@/components/paywall/describeSubscription';
 import PlanPicker from '@/components/paywall/PlanPicker';
 import PremiumFeatures from '@/components/paywall/PremiumFeatures';
+import { describePrice, describeSubscription } from '@/components/paywall/subscriptionWords';
 import { goBack } from '@/hooks/navigation';
 import { useSubscription } from '@/hooks/useAccount';
 import { usePurchases } from '@/hooks/usePurchases';
@@ -38,6 +38,7 @@ export default function PaywallScreen() {
     );
   }
 
+  const offer = plans.data?.find((each) => each.plan === plan) ?? plans.data?.[0];
   const isBuying = checkout.isPending && Boolean(checkout.variables);
   const isRestoring = checkout.isPending && !isBuying;
   return (
@@ -46,14 +47,14 @@ export default function PaywallScreen() {
       title="Plumbline Premium"
       subtitle="Beginner classes, sensor feedback and your timeline are always free."
       footer={
-        plans.isSuccess && (
+        offer && (
           <>
             <CheckoutOutcome checkout={checkout} />
             <Button
-              label={`Subscribe ${plan}`}
+              label={`Subscribe for ${describePrice(offer)}`}
               busy={isBuying}
               disabled={isRestoring}
-              onPress={() => checkout.mutate(plan)}
+              onPress={() => checkout.mutate(offer.plan)}
             />
             <Button
               variant="quiet"
@@ -67,7 +68,7 @@ export default function PaywallScreen() {
       }
     >
       <PremiumFeatures />
-      <PlanPicker plans={plans} value={plan} onChange={setPlan} />
+      <PlanPicker plans={plans} value={offer?.plan} onChange={setPlan} />
       {manageButton}
     </Page>
   );

@@ -1,5 +1,6 @@
 // What a set of sensors can check.
 import { SLOTS } from '../schema/slots.js';
+import { capitalise } from '../utils/format.js';
 
 const REGIONS = { trunk: /chest|pelvis/, legs: /Thigh|Shin/, arms: /UpperArm|Wrist/ };
 
@@ -12,14 +13,11 @@ export function slotsByUsefulness(rules) {
   return SLOTS.filter(uses).sort((a, b) => uses(b) - uses(a));
 }
 
-/** Which of a pose's rules are being measured, in words: "Whole pose", "Trunk only", or null. */
-export function describeCoverage(measuredRules, allRules) {
-  if (measuredRules.length === 0) return null;
-  if (measuredRules.length === allRules.length) return 'Whole pose';
+/** The parts of the body that these rules look at: "Trunk only", "Trunk and legs", "Whole body". */
+export function describeCoverage(rules) {
   const regions = Object.keys(REGIONS).filter((region) =>
-    measuredRules.some((rule) => rule.requiredSlots.some((slot) => REGIONS[region].test(slot))),
+    rules.some((rule) => rule.requiredSlots.some((slot) => REGIONS[region].test(slot))),
   );
-  if (regions.length === Object.keys(REGIONS).length) return 'Part of the pose';
-  const words = regions.length === 1 ? `${regions[0]} only` : regions.join(' and ');
-  return words[0].toUpperCase() + words.slice(1);
+  if (regions.length === Object.keys(REGIONS).length) return 'Whole body';
+  return capitalise(regions.length === 1 ? `${regions[0]} only` : regions.join(' and '));
 }

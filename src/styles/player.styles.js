@@ -14,7 +14,7 @@ export default StyleSheet.create({
   trackFill: { height: '100%', backgroundColor: colors.accent },
   next: { flex: 1, textAlign: 'right' },
   stage: {
-    flex: 5,
+    flex: 1,
     minHeight: 72,
     borderRadius: radius.card,
     backgroundColor: colors.panel,
@@ -22,8 +22,10 @@ export default StyleSheet.create({
   },
   figure: { flex: 1, margin: space.sm },
   video: { width: '100%', height: '100%' },
-  words: { flex: 3, minHeight: 120 },
-  caption: { flexGrow: 1, gap: space.xs, padding: space.md, borderRadius: radius.card },
+  words: { flexShrink: 1, minHeight: 136 },
+  covered: { opacity: 0 },
+  overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  caption: { flexGrow: 1, gap: space.xs, padding: space.sm, borderRadius: radius.card },
   guidance: { flexGrow: 1, justifyContent: 'center', gap: space.sm },
   gauges: {
     flexDirection: 'row',

@@ -22,3 +22,6 @@ export function formatLength(seconds) {
   const hours = `${Math.floor(minutes / 60)} h`;
   return minutes % 60 === 0 ? hours : `${hours} ${minutes % 60} min`;
 }
+
+/** "Tree" for "Tree, left side". */
+export const nameWithoutSide = (pose) => pose.name.split(',')[0];

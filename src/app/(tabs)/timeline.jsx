@@ -35,10 +35,7 @@ export default function TimelineScreen() {
         contentContainerStyle={[common.pageContent, styles.list]}
         ListHeaderComponent={
           <View style={styles.header}>
-            <PageTitle
-              title="Timeline"
-              subtitle="How your form changes from one practice to the next."
-            />
+            <PageTitle title="Timeline" subtitle="See your form improve, practice by practice." />
             <SyncNotice />
             {hasHistory && (
               <Chips label="Range" options={RANGES} value={range} onChange={setRange} />

@@ -1,6 +1,7 @@
 import Row from '@/components/common/Row';
 import RowGroup from '@/components/common/RowGroup';
 import Section from '@/components/common/Section';
+import { nameWithoutSide } from '@/utils/format';
 
 export default function ClassCautions({ poses }) {
   const byFamily = new Map(
@@ -11,7 +12,12 @@ export default function ClassCautions({ poses }) {
     <Section title="Take care">
       <RowGroup>
         {[...byFamily.values()].map(({ family, name, caution }) => (
-          <Row key={family} icon="heart-outline" title={name.split(',')[0]} detail={caution} />
+          <Row
+            key={family}
+            icon="heart-outline"
+            title={nameWithoutSide({ name })}
+            detail={caution}
+          />
         ))}
       </RowGroup>
     </Section>

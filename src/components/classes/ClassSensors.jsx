@@ -18,7 +18,7 @@ function describeChecks(poses, rules, pairedSlots) {
   if (checked.length === rules.length)
     return `Your sensors will check all ${countOf(rules.length, 'point')} of form in this class.`;
   const coached = poses.filter((pose) => measurableRules(pose.rules, pairedSlots).length > 0);
-  return `Your sensors will check ${checked.length} of ${rules.length} points of form, in ${countOf(coached.length, 'pose')}: ${describeCoverage(checked, rules).toLowerCase()}.`;
+  return `Your sensors will check ${checked.length} of ${rules.length} points of form, in ${countOf(coached.length, 'pose')}: ${describeCoverage(checked).toLowerCase()}.`;
 }
 
 export default function ClassSensors({ poses }) {

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: size.touch,
     minHeight: size.touch,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderWidth: size.hairline,
     borderColor: colors.hairline,
     borderRadius: radius.pill,

@@ -52,7 +52,7 @@ export default function StepList({ control, posesById }) {
             <StepSummary
               pose={posesById[poseId]}
               step={steps[index] ?? fields[index]}
-              error={(errors?.[index]?.holdSec ?? errors?.[index]?.note)?.message}
+              error={errors?.[index] && `Tap to fix its ${errors[index].note ? 'note' : 'hold'}`}
               onPress={() => setOpenId(id)}
             />
           </DraggableStep>

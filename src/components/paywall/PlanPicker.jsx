@@ -4,8 +4,7 @@ import Loading from '@/components/common/Loading';
 import Notice from '@/components/common/Notice';
 import Text from '@/components/common/Text';
 import { capitalise } from '@/utils/format';
-
-const PERIODS = { monthly: 'month', yearly: 'year' };
+import { describePrice } from './subscriptionWords';
 
 export default function PlanPicker({ plans, ...choice }) {
   if (plans.isPending) return <Loading label="Asking the store for prices…" />;
@@ -15,7 +14,7 @@ export default function PlanPicker({ plans, ...choice }) {
   const options = plans.data.map(({ plan, priceText }) => ({
     value: plan,
     label: capitalise(plan),
-    detail: `${priceText} a ${PERIODS[plan]}`,
+    detail: describePrice({ plan, priceText }),
   }));
   return (
     <>

@@ -6,13 +6,15 @@ import common from '@/styles/common.styles';
 import styles from '@/styles/player.styles';
 import { formatClock } from '@/utils/format';
 
-function describeForm({ phase, step, score, isAligned, inPose, coverage }) {
+function describeForm(status, { phase, step, score, isAligned, inPose, coverage }) {
+  if (status === 'paused') return { word: 'Resting', coverage: 'Not scored' };
   if (score !== null)
     return isAligned
       ? { word: 'Aligned', color: 'aligned', coverage }
       : { word: 'Adjust', color: 'adjust', coverage };
   if (step.pose.rules.length === 0) return { word: 'Rest', coverage: 'Not scored' };
-  if (phase === 'leadIn') return { word: 'Move in', coverage: 'Not scored yet' };
+  if (phase === 'leadIn' || status === 'countingIn')
+    return { word: 'Move in', coverage: 'Not scored yet' };
   return inPose
     ? { word: 'Unscored', coverage: 'No sensor for this pose' }
     : { word: 'Resting', coverage: 'Not scored' };
@@ -30,7 +32,7 @@ function describeClock(status, { phase, step, secondsLeft }) {
 export default function Gauges({ practice }) {
   const gauges = usePracticeState(practice, ({ status, view }) => ({
     ...describeClock(status, view),
-    ...describeForm(view),
+    ...describeForm(status, view),
     score: view.score,
     hasSensors: view.sensors.trackedSlots.length > 0,
   }));

@@ -3,13 +3,14 @@ import Text from '@/components/common/Text';
 import { usePracticeState } from '@/hooks/usePracticeState';
 import common from '@/styles/common.styles';
 import styles from '@/styles/player.styles';
+import { capitalise, nameWithoutSide } from '@/utils/format';
 
 export default function PlayerHeading({ practice, poses }) {
   const { order, percent } = usePracticeState(practice, ({ view }) => ({
     order: view.step.order,
     percent: Math.round(view.progress * 100),
   }));
-  const next = poses[order + 1];
+  const [pose, next] = poses.slice(order);
   return (
     <>
       <View
@@ -31,9 +32,14 @@ export default function PlayerHeading({ practice, poses }) {
           {next ? `Next: ${next.name}` : 'Last pose'}
         </Text>
       </View>
-      <Text role="heading" variant="title">
-        {poses[order].name}
-      </Text>
+      <View accessible role="heading" aria-label={pose.name} style={common.wrap}>
+        <Text variant="title">{nameWithoutSide(pose)}</Text>
+        {pose.side ? (
+          <Text variant="headline" color="accent">
+            {capitalise(pose.side)}
+          </Text>
+        ) : null}
+      </View>
     </>
   );
 }

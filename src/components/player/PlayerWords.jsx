@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Button from '@/components/common/Button';
 import Text from '@/components/common/Text';
 import { usePracticeState } from '@/hooks/usePracticeState';
@@ -7,30 +7,42 @@ import styles from '@/styles/player.styles';
 import Caption from './Caption';
 import Guidance from './Guidance';
 
-/** What the voice is saying, in writing. */
+/** What the voice says, in writing. Captions cover the guidance, so that the picture never jumps. */
 export default function PlayerWords({ practice }) {
-  const { status, step, caption } = usePracticeState(practice, ({ status, view }) => ({
-    status,
+  const { isPaused, step, caption } = usePracticeState(practice, ({ status, view }) => ({
+    isPaused: status === 'paused',
     step: view.step,
     caption: view.caption,
   }));
-  const isPaused = status === 'paused';
+  const isCovered = isPaused || Boolean(caption);
   return (
-    <ScrollView style={styles.words} contentContainerStyle={styles.guidance}>
-      {isPaused && (
-        <Text variant="title" color="inkSoft" style={common.centredText}>
-          Paused
-        </Text>
+    <View style={styles.words}>
+      <ScrollView
+        aria-hidden={isCovered}
+        style={isCovered && styles.covered}
+        contentContainerStyle={styles.guidance}
+      >
+        <Guidance step={step} />
+      </ScrollView>
+      {isCovered && (
+        <ScrollView style={styles.overlay} contentContainerStyle={styles.guidance}>
+          {isPaused ? (
+            <Text variant="title" color="inkSoft" style={common.centredText}>
+              Paused
+            </Text>
+          ) : (
+            <Caption caption={caption} />
+          )}
+          {isPaused && practice.canRecalibrate && (
+            <Button
+              variant="secondary"
+              icon="body-outline"
+              label="Recalibrate"
+              onPress={practice.recalibrate}
+            />
+          )}
+        </ScrollView>
       )}
-      {isPaused && practice.canRecalibrate && (
-        <Button
-          variant="secondary"
-          icon="body-outline"
-          label="Recalibrate"
-          onPress={practice.recalibrate}
-        />
-      )}
-      {!isPaused && (caption ? <Caption caption={caption} /> : <Guidance step={step} />)}
-    </ScrollView>
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Row from '@/components/common/Row';
-import { describeSubscription } from '@/components/paywall/describeSubscription';
+import { describeSubscription } from '@/components/paywall/subscriptionWords';
 import { useSubscription } from '@/hooks/useAccount';
 
 export default function SubscriptionRow() {

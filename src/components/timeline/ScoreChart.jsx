@@ -39,6 +39,7 @@ export default function ScoreChart({ sessions }) {
             endSpacing={0}
             spacing={(plotWidth - 2 * space.sm) / Math.max(1, scores.length - 1)}
             disableScroll
+            showFractionalValues={false}
             yAxisOffset={floor}
             maxValue={100 - floor}
             noOfSections={SECTIONS}

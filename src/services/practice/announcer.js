@@ -2,7 +2,7 @@
 import { SLOT_NAMES } from '../../schema/slots.js';
 import { listInWords } from '../../utils/format.js';
 
-const HOLD_WORDS = ['Hold here.', 'Stay, and breathe.', 'And hold.'];
+const HOLD_WORDS = ['Hold here.', 'Keep breathing.', 'And hold.'];
 // Most dropouts mend sooner than this, and are not worth a word.
 const LOST_FOR_MS = 5000;
 
@@ -30,8 +30,7 @@ export function createAnnouncer({ voice, haptics, settings }) {
       step.narration.forEach((line) => voice.narrate(line));
     },
     hold({ step }) {
-      if (step.pose.rules.length === 0 || voice.store.getState().speaking) return;
-      voice.narrate(HOLD_WORDS[step.order % HOLD_WORDS.length]);
+      if (step.pose.rules.length > 0) voice.remark(HOLD_WORDS[step.order % HOLD_WORDS.length]);
     },
   };
 

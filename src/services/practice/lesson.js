@@ -8,16 +8,13 @@ import { createTimerClock } from './timerClock.js';
 const TICK_MS = 50;
 const REDRAW_MS = 200;
 
-function viewOfForm(form, pose) {
+function viewOfForm(form) {
   const readings = form?.readings ?? [];
   return {
     score: readings.length > 0 ? Math.round(form.liveScore) : null,
     inPose: form?.inPose,
     isAligned: readings.every(({ missDeg }) => missDeg === 0),
-    coverage: describeCoverage(
-      readings.map(({ rule }) => rule),
-      pose.rules,
-    ),
+    coverage: describeCoverage(readings.map(({ rule }) => rule)),
   };
 }
 
@@ -65,7 +62,7 @@ export function createLesson({
       caption,
       body,
       sensors,
-      ...viewOfForm(form, step.pose),
+      ...viewOfForm(form),
     });
   }
 

@@ -82,7 +82,7 @@ export function startPractice({
   function halt(status) {
     clearTimeout(countInTimer);
     lesson.pause();
-    store.setState({ status });
+    store.setState(({ view }) => ({ status, view: { ...view, score: null } }));
   }
 
   function pause() {

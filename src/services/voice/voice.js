@@ -54,7 +54,10 @@ export function createVoice({ speech }) {
   const say = (line) =>
     new Promise((resolve) => {
       // Narration that is interrupted starts again afterwards: it may be a caution.
-      if (line.kind === 'feedback' && current?.line.kind === 'narration') waiting.unshift(cutOff());
+      if (line.kind === 'feedback' && current?.line.kind === 'narration') {
+        const interrupted = cutOff();
+        if (!interrupted.isPassing) waiting.unshift(interrupted);
+      }
       waiting.push({ ...line, resolve });
       if (!current) speakNext();
     });
@@ -72,6 +75,9 @@ export function createVoice({ speech }) {
   return {
     store,
     narrate: (text) => say({ kind: 'narration', text, volume: 1 }),
+    /** Narration that is only worth saying now: never queued, and never repeated. */
+    remark: (text) =>
+      void (current ?? say({ kind: 'narration', text, volume: 1, isPassing: true })),
     giveFeedback: (text, volume) => say({ kind: 'feedback', text, volume }),
     stopNarration: () => drop(({ kind }) => kind === 'narration'),
     stop: () => drop(() => true),
