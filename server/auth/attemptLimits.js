@@ -27,7 +27,9 @@ const LIMITS = {
     { counts: byAddress, max: 30, windowSec: WEEK, spares: familiarOrFresh },
     { counts: byAddress, max: 80, windowSec: WEEK, spares: familiar },
   ],
-  socialVisit: [{ counts: byNetwork, max: 60, windowSec: 15 * MINUTE }],
+  // With no live code there is nothing to guess, so these don't count against the address.
+  deadCode: [{ counts: byNetwork, max: 50, windowSec: HOUR }],
+  unfinishedVisit: [{ counts: byNetwork, max: 60, windowSec: 15 * MINUTE }],
 };
 
 /** How long an attempt of this kind can still count. */

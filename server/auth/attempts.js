@@ -54,8 +54,16 @@ export async function countAttempt(tx, kind, { address, network }) {
   return rows[0].id;
 }
 
+export async function admitAndCount(tx, kind, caller) {
+  await admit(tx, kind, caller);
+  return countAttempt(tx, kind, caller);
+}
+
 export const discountAttempt = (db, id) =>
   db.query('DELETE FROM sign_in_attempts WHERE id = $1', [id]);
+
+export const forgetAttempts = (tx, address) =>
+  tx.query('DELETE FROM sign_in_attempts WHERE address_hash = $1', [address]);
 
 /** A right code ends the address's run of wrong ones, and shows a network that its owner uses. */
 export async function noteSuccess(tx, { address, network }, userId) {

@@ -1,3 +1,4 @@
+import { poses } from '../../content/index.js';
 import { classDurationSec } from '../../src/coach/schedule.js';
 import { isPoseId, posesById } from './poseLibrary.js';
 
@@ -24,7 +25,8 @@ function toClass({ position, ...stored }) {
   const steps = stored.steps
     .filter(({ poseId }) => isPoseId(poseId))
     .map((step, order) => ({ ...step, order }));
-  return { ...stored, steps, durationSec: classDurationSec(steps, posesById) };
+  const coverPoseId = [stored.coverPoseId, steps[0]?.poseId, poses[0].id].find(isPoseId);
+  return { ...stored, steps, coverPoseId, durationSec: classDurationSec(steps, posesById) };
 }
 
 export async function listClasses(db, userId, cursor) {

@@ -3,7 +3,15 @@ import { LIMITS } from '../../../src/schema/limits.js';
 import { findOrCreateUser } from '../../account/users.js';
 import { takeTurn } from '../../database/takeTurn.js';
 import { Refusal } from '../../http/Refusal.js';
-import { admit, countAttempt, createIdentify, discountAttempt, noteSuccess } from '../attempts.js';
+import {
+  admit,
+  admitAndCount,
+  countAttempt,
+  createIdentify,
+  discountAttempt,
+  forgetAttempts,
+  noteSuccess,
+} from '../attempts.js';
 import { createKeyedHash } from '../secrets.js';
 import { codeMail } from './codeMail.js';
 import { createMailer } from './mailer.js';
@@ -26,10 +34,7 @@ export function createEmailCodes({ db, settings, signIns }) {
     const caller = identify({ email, ip });
     const requestId = randomUUID();
     const code = randomCode();
-    const attemptId = await db.transaction(async (tx) => {
-      await admit(tx, 'send', caller);
-      return countAttempt(tx, 'send', caller);
-    });
+    const attemptId = await db.transaction((tx) => admitAndCount(tx, 'send', caller));
     try {
       await sendMail({ to: email, ...codeMail(code, CODE.minutes) });
     } catch (refusal) {
@@ -53,10 +58,13 @@ export function createEmailCodes({ db, settings, signIns }) {
       [requestId, caller.address],
     );
     const [live] = rows;
-    if (!live || !timingSafeEqual(live.hash, hashCode(requestId + code))) {
-      // With no live code there was nothing to guess, so the address is not charged for it.
-      await countAttempt(tx, 'wrongCode', live ? caller : { ...caller, address: null });
-      return { failure: live?.triesLeft > 0 ? WRONG : SPENT };
+    if (!live) {
+      await admitAndCount(tx, 'deadCode', caller);
+      return { failure: SPENT };
+    }
+    if (!timingSafeEqual(live.hash, hashCode(requestId + code))) {
+      await countAttempt(tx, 'wrongCode', caller);
+      return { failure: live.triesLeft > 0 ? WRONG : SPENT };
     }
     await tx.query('DELETE FROM email_codes WHERE request_id = $1', [requestId]);
     const userId = await findOrCreateUser(tx, caller.email);
@@ -77,7 +85,7 @@ export function createEmailCodes({ db, settings, signIns }) {
     const { address } = identify({ email });
     await takeTurn(tx, address);
     await tx.query('DELETE FROM email_codes WHERE address_hash = $1', [address]);
-    await tx.query('DELETE FROM sign_in_attempts WHERE address_hash = $1', [address]);
+    await forgetAttempts(tx, address);
   }
 
   return { send, verify, forget };

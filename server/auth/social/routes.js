@@ -2,10 +2,10 @@ import formbody from '@fastify/formbody';
 import * as z from 'zod';
 import { parseInput } from '../../http/parseInput.js';
 import { Refusal } from '../../http/Refusal.js';
-import { admit, countAttempt, createIdentify } from '../attempts.js';
+import { createIdentify } from '../attempts.js';
 import { PUBLIC } from '../authorise.js';
 import { issueTicket, spendTicket } from './tickets.js';
-import { closeVisit, openVisit } from './visits.js';
+import { closeVisit, discountVisit, openVisit } from './visits.js';
 
 // The standard's word for it, and Apple's.
 const CANCELLED = ['access_denied', 'user_cancelled_authorize'];
@@ -46,13 +46,11 @@ export default async function socialRoutes(app, { db, settings, providers, ident
   app.get('/auth/social/:provider/start', PUBLIC, (request, reply) => {
     const provider = providerOf(request);
     const asked = parseInput(startSchema, request.query);
-    const caller = identify({ ip: request.ip });
+    const { network } = identify({ ip: request.ip });
     return redirectAfter(reply, asked.redirectUri, async () => {
-      const visit = await db.transaction(async (tx) => {
-        await admit(tx, 'socialVisit', caller);
-        await countAttempt(tx, 'socialVisit', caller);
-        return openVisit(tx, { ...asked, provider: provider.id });
-      });
+      const visit = await db.transaction((tx) =>
+        openVisit(tx, { ...asked, network, provider: provider.id }),
+      );
       return provider.signInUrl(visit);
     });
   });
@@ -66,6 +64,7 @@ export default async function socialRoutes(app, { db, settings, providers, ident
       if (CANCELLED.includes(answer.error)) return toApp({ error: 'cancelled' });
       const person = await provider.identify(answer, visit);
       return db.transaction(async (tx) => {
+        await discountVisit(tx, visit);
         const userId = await identities.accountOf(tx, person);
         if (!userId) return toApp({ error: 'useEmail' });
         return toApp({ ticket: await issueTicket(tx, userId, visit.codeChallenge) });

@@ -1,10 +1,13 @@
-import { randomToken } from '../secrets.js';
+import { admitAndCount, forgetAttempts } from '../attempts.js';
+import { hashToken, randomToken } from '../secrets.js';
 
 const LIFETIME = '15 minutes';
 
 /** Notes a browser that is leaving for a provider, with the secrets that its answer must match. */
-export async function openVisit(tx, { provider, codeChallenge, redirectUri }) {
+export async function openVisit(tx, { provider, codeChallenge, redirectUri, network }) {
   const visit = { state: randomToken(), nonce: randomToken(), verifier: randomToken() };
+  // Nobody's address is known yet, so the visit is counted under its state.
+  await admitAndCount(tx, 'unfinishedVisit', { network, address: hashToken(visit.state) });
   await tx.query(
     `INSERT INTO social_visits
        (state, nonce, provider_verifier, provider, code_challenge, redirect_uri, expires_at)
@@ -13,6 +16,9 @@ export async function openVisit(tx, { provider, codeChallenge, redirectUri }) {
   );
   return visit;
 }
+
+/** A visit that ends in a sign-in leaves no record of its network. */
+export const discountVisit = (tx, { state }) => forgetAttempts(tx, hashToken(state));
 
 /** The visit that this state belongs to, once. */
 export async function closeVisit(db, provider, state) {
