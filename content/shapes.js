@@ -13,7 +13,6 @@ export const SUPINE_BENT_LEG = { lift: 134, bend: 105, planted: 0 };
 export const OVERHEAD_ARM = { lift: 186 };
 export const SUPPORTING_ARM = { planted: 0 };
 export const SUPINE_ARM = { lift: 80, out: 12, bend: 6 };
-export const HAND_AT_HEART = { lift: 2, out: 71, roll: -36, bend: 115, point: -56 };
 export const HAND_ON_HIP = { lift: 51, out: 115, roll: -58, bend: 104, point: -4 };
 export const HAND_ON_KNEE = { lift: 16, out: 52, roll: 17, bend: 69, point: 15 };
 

@@ -5,21 +5,15 @@ import { drawLiveFigure } from '../src/coach/figure/drawLiveFigure.js';
 import { drawingToSvg } from '../src/coach/figure/svg.js';
 import { postureToBody } from '../src/coach/posture.js';
 import colors from '../src/constants/colors.js';
-import { breakRule } from './simulation/formFaults.js';
+import { faultsOf } from './simulation/formFaults.js';
 
 const picture = (kind, drawing, caption) =>
   `<figure class="${kind}">${drawingToSvg(drawing)}<figcaption>${caption}</figcaption></figure>`;
 
-function faultPictures(pose) {
-  return pose.rules.flatMap((rule) =>
-    Object.entries({ below: rule.cueBelow, above: rule.cueAbove })
-      .filter(([, cue]) => cue)
-      .map(([direction, cue]) => {
-        const body = breakRule(pose, rule, direction, 10);
-        return picture('fault', drawLiveFigure(pose, body, rule.requiredSlots), cue);
-      }),
+const faultPictures = (pose) =>
+  faultsOf(pose, 10).map(({ rule, cue, body }) =>
+    picture('fault', drawLiveFigure(pose, body, rule.requiredSlots), cue),
   );
-}
 
 function trunkOnlyPicture(pose) {
   const { chest, pelvis } = postureToBody(pose.easierPosture);

@@ -11,7 +11,7 @@ import {
   shouldersLevelInFold,
   shouldersStacked,
 } from '../rules/trunk.js';
-import { HAND_AT_HEART, HAND_ON_HIP, SIDE_ON, SOFT_STANDING_LEG, STANDING_LEG } from '../shapes.js';
+import { HAND_ON_HIP, SIDE_ON, SOFT_STANDING_LEG, STANDING_LEG } from '../shapes.js';
 
 export default [
   {
@@ -44,8 +44,8 @@ export default [
     name: 'Tree',
     sanskritName: 'Vrksasana',
     instruction:
-      'Stand on your left leg. Rest your right foot on your calf or thigh, and join your palms overhead.',
-    easierOption: 'Or keep your toes down, and your hands at your heart.',
+      'Stand on your left leg. Rest your right foot on your calf or thigh, and join your palms.',
+    easierOption: 'For balance, keep your right toes on the mat.',
     caution: 'Keep your foot off the knee itself.',
     posture: {
       pelvis: { side: 4 },
@@ -56,7 +56,6 @@ export default [
     easier: {
       pelvis: { side: 1 },
       rightLeg: { lift: 28, out: 60, roll: 60, bend: 58, point: 30 },
-      arms: HAND_AT_HEART,
     },
     rules: [hipsLevel([-18, 10]), chestCentred(), chestUpright([-20, 14]), kneeStraight('left')],
   },

@@ -15,7 +15,7 @@ import {
   hipsLevel,
   shouldersLevel,
 } from '../rules/trunk.js';
-import { KNEELING_LEG, SIDE_ON } from '../shapes.js';
+import { KNEELING_LEG, OVERHEAD_ARM, SIDE_ON } from '../shapes.js';
 
 export default [
   {
@@ -25,7 +25,7 @@ export default [
     sanskritName: 'Anjaneyasana',
     instruction:
       'From kneeling, step your left foot forward. Let your hips ease ahead, and reach up.',
-    easierOption: 'Keep your hips back, and your hands on your thigh.',
+    easierOption: 'Keep your hips back, and lower your arms if you like.',
     caution: 'Pad your back knee if it is tender.',
     posture: {
       view: SIDE_ON,
@@ -40,7 +40,7 @@ export default [
       chest: { lean: 4 },
       leftLeg: { lift: 91, bend: 91, planted: 0 },
       rightLeg: { lift: -14, bend: 75, point: 62 },
-      arms: { lift: -8, bend: 82 },
+      arms: OVERHEAD_ARM,
     },
     rules: [
       chestUpright([-34, 20]),

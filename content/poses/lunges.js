@@ -154,8 +154,8 @@ export default [
     easierOption: 'Stay higher, with your hand on your thigh.',
     caution: 'Look down if your neck is tender.',
     posture: {
-      pelvis: { side: 52, turn: 14 },
-      chest: { side: 80 },
+      pelvis: { side: 56, turn: 14 },
+      chest: { side: 83 },
       head: { turn: -40 },
       leftLeg: { lift: 44, out: 88, roll: 88, bend: 5, planted: 85 },
       rightLeg: { lift: 26, out: 90, planted: 25 },

@@ -1,5 +1,5 @@
 import { around, within } from '../rules/bands.js';
-import { kneeOverAnkle, kneeTracking, kneesBent, legGrounded } from '../rules/legs.js';
+import { kneeBent, kneeOverAnkle, kneeTracking, legGrounded } from '../rules/legs.js';
 import { both } from '../rules/sides.js';
 import { hipsGrounded, hipsLevel, shouldersGrounded } from '../rules/trunk.js';
 import { ON_BACK, SUPINE_LEG } from '../shapes.js';
@@ -104,7 +104,7 @@ export default [
         band: [-28, 17],
         below: 'Raise your knees until your right shoulder settles.',
       },
-      kneesBent([40, 150]),
+      kneeBent('right', [40, 150]),
     ],
   },
 ];

@@ -93,3 +93,16 @@ export function breakRule(pose, rule, direction, beyondDeg) {
     fault.body,
   );
 }
+
+/** Each way in which a pose can be got wrong, with the cue that it should bring. */
+export const faultsOf = (pose, beyondDeg) =>
+  pose.rules.flatMap((rule) =>
+    Object.entries({ below: rule.cueBelow, above: rule.cueAbove })
+      .filter(([, cue]) => cue)
+      .map(([direction, cue]) => ({
+        rule,
+        direction,
+        cue,
+        body: breakRule(pose, rule, direction, beyondDeg),
+      })),
+  );

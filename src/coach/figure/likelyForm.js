@@ -4,8 +4,8 @@ import { postureToBody } from '../posture.js';
 import { degreesApart } from '../rotation.js';
 import { buildSkeleton } from './skeleton.js';
 
-// Where the two forms differ by less than about this, the guess leans to the full pose and stays calm.
-const DOUBT_DEG = 8;
+// Where the sensors see less difference than this between the forms, a guess would only follow noise.
+const TELLING_DEG = 14;
 
 function blend(from, to, share) {
   if (from === undefined || to === undefined) return share < 0.5 ? from : to;
@@ -24,7 +24,7 @@ export function likelyForm(measured, full, easier) {
     );
   const span = squaredGap(full.body, easier.body);
   const along = squaredGap(measured, full.body) - squaredGap(measured, easier.body) + span;
-  const share = Math.max(0, Math.min(1, along / (2 * span + DOUBT_DEG ** 2)));
+  const share = span < TELLING_DEG ** 2 ? 0 : Math.max(0, Math.min(1, along / (2 * span)));
 
   const posture = blend(full.posture, easier.posture, share);
   const body = postureToBody(posture);
