@@ -32,6 +32,9 @@ export function createAccountApi({ send, tokens: firstTokens, saveTokens, onEnde
       tokens = await signInApi.refresh(tokens.refreshToken);
     } catch (error) {
       if (!isUnauthorized(error)) throw error;
+      // A refresh is also refused once the account is deleted, and then nothing may be kept.
+      const reason = await signInApi.ownerOf(tokens.accessToken).catch((refusal) => refusal);
+      if (reason.code === 'accountDeleted') throw reason;
       if (!isClosed) onEnded('expired');
       throw signedOut();
     } finally {

@@ -4,7 +4,7 @@ const FIRST_DAY_MS = Date.parse('2017-01-01T07:30:00Z');
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 function samplePose(order, random) {
-  const tenths = (low, high) => Math.round(random.between(low, high) * 10) / 10;
+  const tenths = (low, high) => Math.floor(random.between(low, high) * 10) / 10;
   const poseId = `pose-${Math.floor(random.between(0, 40))}`;
   const rules = ['trunk', 'knee', 'arms'].map((part) => ({
     ruleId: `${poseId}.${part}`,

@@ -7,7 +7,7 @@ import { csvFormat, CUES_TABLE, TOTALS_TABLE } from './tables.js';
 const JSON_FORMAT = {
   extension: 'json',
   mimeType: 'application/json',
-  encode: (session) => JSON.stringify(session),
+  encode: (sessions) => sessions.map((session) => JSON.stringify(session)).join(',\n'),
   join: (parts) => `{"version":1,"sessions":[\n${parts.join(',\n')}\n]}\n`,
 };
 
@@ -17,16 +17,17 @@ const KINDS = {
   cuesJson: { name: 'cues', isDetailed: true, ...JSON_FORMAT },
 };
 
-/** Each session as text, oldest first. Null stands for a damaged one. */
+/** The sessions as pieces of text, oldest first, without ever holding them all in memory. */
 async function encodeSessions(sessions, { isDetailed, encode }) {
-  const entries = [...sessions.store.getState().index].reverse();
-  if (!isDetailed) return entries.map(encode);
   const parts = [];
-  for (const batch of batchesOf(entries)) {
-    const read = await Promise.all(batch.map((entry) => sessions.get(entry.id)));
-    parts.push(...read.map((session) => session && encode(session)));
+  let hasGaps = false;
+  for (const batch of batchesOf([...sessions.store.getState().index].reverse())) {
+    const read = isDetailed ? await Promise.all(batch.map(({ id }) => sessions.get(id))) : batch;
+    const sound = read.filter(Boolean);
+    hasGaps ||= sound.length < read.length;
+    if (sound.length > 0) parts.push(encode(sound));
   }
-  return parts;
+  return { parts, hasGaps };
 }
 
 /** Offers the whole history, unsynced sessions included, to the share sheet. */
@@ -44,11 +45,11 @@ export async function exportHistory(kindName, { account, shareSheet }) {
     throw new Problem('offline', message);
   }
 
-  let parts = await encodeSessions(sessions, kind);
-  if (parts.includes(null)) {
-    // The server may have a sound copy.
+  let { parts, hasGaps } = await encodeSessions(sessions, kind);
+  if (hasGaps) {
+    // The server may have a sound copy of a damaged session.
     await sync.changes();
-    parts = (await encodeSessions(sessions, kind)).filter(Boolean);
+    ({ parts } = await encodeSessions(sessions, kind));
   }
   if (parts.length === 0) {
     throw new Problem(

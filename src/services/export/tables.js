@@ -67,6 +67,6 @@ const toLines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA_START 
 export const csvFormat = ({ headings, rowsOf }) => ({
   extension: 'csv',
   mimeType: 'text/csv',
-  encode: (session) => toLines(rowsOf(session)),
+  encode: (sessions) => sessions.map((session) => toLines(rowsOf(session))).join(''),
   join: (parts) => BYTE_ORDER_MARK + toLines([headings]) + parts.join(''),
 });

@@ -16,7 +16,8 @@ export const systemShareSheet = {
     await clear();
     const file = new File(exportsFolder(), fileName);
     file.create({ intermediates: true });
-    file.write(text);
+    // As bytes, since a native string may drop the byte order mark.
+    file.write(new TextEncoder().encode(text));
     await shareAsync(file.uri, { mimeType });
   },
   clear,

@@ -4,32 +4,30 @@ import { countCorrections } from '../../coach/review.js';
 import { NAMES } from '../storage/names.js';
 import { suffixesAfter } from '../storage/records.js';
 import { poseMarksOf } from './poseChanges.js';
-import { sessionShape } from './storedSession.js';
 
-const entrySchema = z.object({
-  ...sessionShape.omit({ poses: true }).shape,
-  poseCount: z.number(),
-  cuesGiven: z.number(),
-  cuesCorrected: z.number(),
-  poseMarks: z.string(),
-  synced: z.boolean(),
-  rejected: z.boolean(),
-});
-const monthSchema = z.array(entrySchema);
+// Damage shows as broken JSON. Checking every field as well would take most of a start's time.
+const isEntry = (entry) => typeof entry?.id === 'string';
+const monthSchema = z.custom((entries) => Array.isArray(entries) && entries.every(isEntry));
 
 function entryOf({ state, session }) {
   const { given, corrected } = countCorrections(session.poses);
-  return entrySchema.parse({
-    ...session,
+  return {
+    id: session.id,
+    classId: session.classId,
+    classTitle: session.classTitle,
     // In UTC, so that text order is time order.
     startedAt: new Date(session.startedAt).toISOString(),
+    durationSec: session.durationSec,
+    overallScore: session.overallScore,
+    sensorsUsed: session.sensorsUsed,
+    feedbackLevel: session.feedbackLevel,
     poseCount: session.poses.length,
     cuesGiven: given,
     cuesCorrected: corrected,
     poseMarks: poseMarksOf(session),
     synced: state === 'synced',
     rejected: state === 'rejected',
-  });
+  };
 }
 
 const monthOf = (entry) => entry.startedAt.slice(0, 'yyyy-mm'.length);
@@ -51,7 +49,7 @@ export async function openSessionIndex(storage, names) {
   );
 
   const inMonth = (month) => months.get(month) ?? [];
-  const list = () => [...months.keys()].sort().reverse().flatMap(inMonth);
+  const list = () => [].concat(...[...months.keys()].sort().reverse().map(inMonth));
   const store = createStore(() => ({ index: list() }));
 
   const saveMonth = (month) =>

@@ -92,7 +92,9 @@ export async function openSessionStore({ storage, onChange }) {
       inTurn(async () => {
         await storage.write(NAMES.tombstone(id), true);
         tombstones.add(id);
-        await erase([id]).finally(onChange);
+        // The deletion stands even if this fails: confirming it erases the record again.
+        await erase([id]).catch(() => {});
+        onChange();
       }),
 
     // The rest is for sync.
