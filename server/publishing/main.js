@@ -12,6 +12,6 @@ try {
   const { id, title, teacherName, isNew } = await publishClass(folder, process.env);
   console.log(`${isNew ? 'Published' : 'Updated'} “${title}” by ${teacherName} (id: ${id}).`);
 } catch (error) {
-  console.error(`Nothing was published. ${error.message || error.code}`);
+  console.error(`Nothing was published. ${error.message}`);
   process.exitCode = 1;
 }

@@ -59,7 +59,9 @@ export async function publishClass(folder, env) {
   if (file.mistakes.length > 0) throw mistakesError(file.mistakes);
   const yogaClass = await toClass(file);
 
-  await migrate(databaseUrl);
+  await migrate(databaseUrl).catch((cause) => {
+    throw new Error(`DATABASE_URL can’t be used: ${cause.message || cause.code}`, { cause });
+  });
   const db = openDatabase(databaseUrl);
   const earlier = await db
     .transaction(async (tx) => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startLocalStore } from '../../dev/store/localStore.js';
 import { readSettings } from '../../server/settings.js';
+import { savePurchase } from '../../server/subscription/purchaseRecords.js';
 import { refuseCall, startStoreServer } from './storeServer.js';
 
 const { server, store, traffic, submit, subscribe, letPass, statusOf } = await startStoreServer();
@@ -66,6 +67,14 @@ test(
     assert.equal(status, 'expired');
   },
 );
+
+test('an answer to an earlier question never overwrites a later one', async () => {
+  const askedAt = new Date();
+  const { user, purchase } = await subscribe({ state: 'refunded' });
+  const late = { plan: 'monthly', status: 'active', expiresAt: purchase.expiresAt, askedAt };
+  await savePurchase(server.db, purchase, late, user.userId);
+  assert.equal(await statusOf(user), 'expired');
+});
 
 test('a purchase that the store has forgotten lasts for its paid time', async (t) => {
   const [kept, ended] = [await subscribe(), await subscribe()];
