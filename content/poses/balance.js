@@ -98,14 +98,14 @@ export default [
       pelvis: { side: 98, turn: 18 },
       chest: { side: 112, turn: 4 },
       leftLeg: { lift: 3, out: 90, roll: 90, bend: 6, planted: 88 },
-      rightLeg: { lift: 93, out: 90, point: 30 },
+      rightLeg: { lift: 93, out: 90, point: 55 },
       leftArm: { lift: 4, out: 90 },
       rightArm: { lift: 182, out: 90 },
     },
     easier: {
       pelvis: { side: 64, turn: 20 },
       chest: { side: 76, turn: 8 },
-      rightLeg: { lift: 74, out: 90, point: 30 },
+      rightLeg: { lift: 74, out: 90, point: 55 },
     },
     rules: [
       shouldersStacked(46),

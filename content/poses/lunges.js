@@ -125,7 +125,7 @@ export default [
       head: { turn: -30 },
       leftLeg: { lift: 79, out: 85, roll: 85, bend: 79, planted: 85 },
       rightLeg: { lift: 45, out: 90, planted: 25 },
-      leftArm: { lift: 4, out: 90, roll: -42, bend: 92, point: 10 },
+      leftArm: { lift: 24, out: 8, roll: -48, bend: 78, point: 10 },
       rightArm: { lift: 232, out: 90, roll: 90, bend: 4 },
     },
     easier: {

@@ -21,8 +21,8 @@ const ball = (x, z, radius) => [x, 0, z, radius, radius, radius];
 /** Each garment's ellipsoids, by the link of the spine that carries them. */
 export const TORSO = {
   leggings: [
-    ['hips', [-1.2, 0, 0.5, 10.6, 16.7, 10]],
-    ['belly', [0, 0, -0.5, 9.6, 14.6, 2]],
+    ['hips', [-1.1, 0, 0.3, 10.4, 16.6, 9.8]],
+    ['belly', [0, 0, -1.5, 9.7, 15.3, 2]],
     ['belly', [0.2, 0, 3.4, 8.9, 13.3, 0.6]],
   ],
   top: [
@@ -37,7 +37,7 @@ export const TORSO = {
 
 export const LIMB_FLESH = {
   leg: [
-    [ball(-0.4, -1, 8.8), ball(0.4, -14, 8.2), ball(0.4, -29, 6.5), ball(0, -42, 5.1)],
+    [[-1.2, 0, -1, 9.7, 8.7, 8.8], ball(0.4, -14, 8.2), ball(0.4, -29, 6.5), ball(0, -42, 5.1)],
     [ball(0, 0, 5.1), ball(-0.8, -12, 5.2), ball(-0.3, -25, 3.9), [0, 0, -34, 3.1, 3.1, 0.4]],
     [
       [-1.8, 0, -3.1, 2.9, 2.7, 2.9],
@@ -62,10 +62,10 @@ export const INSTEP = {
 };
 
 export const SHOULDER_FLESH = {
-  arm: [ball(0, 0, 4.6), ball(0, -5, 4.4)],
+  arm: [ball(0, 0, 4.6), ball(0, -1.5, 4.5)],
   trunk: (outward) => [
     [-1, 0, 2.8, 4.4, 6, 5.4],
-    [-0.8, outward * 9, -9, 4, 4, 4],
+    [-0.8, outward * 9, -10, 4, 4, 4],
   ],
 };
 export const NECKLINE = [
