@@ -9,6 +9,13 @@ function addressSchema(pattern, example) {
   return z.string(advice).regex(pattern, advice);
 }
 
+// PostgreSQL's address may leave out its host, to name a socket instead.
+const connectionSchema = (pattern, example) =>
+  addressSchema(pattern, example).refine(
+    (url) => !pattern.test(url) || URL.canParse(url.replace('@/', '@host/')),
+    'This can’t be read. In a password, write # as %23, / as %2F and ? as %3F.',
+  );
+
 const proxySchema = z.union(
   [z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   'List your proxies’ IP addresses or ranges, or "loopback".',
@@ -16,8 +23,11 @@ const proxySchema = z.union(
 
 const coreSchema = z
   .object({
-    DATABASE_URL: addressSchema(/^postgres(ql)?:\/\//, 'postgres://user:password@host/plumbline'),
-    SMTP_URL: addressSchema(/^smtps?:\/\/./, 'smtps://user:password@host'),
+    DATABASE_URL: connectionSchema(
+      /^postgres(ql)?:\/\//,
+      'postgres://user:password@host/plumbline',
+    ),
+    SMTP_URL: connectionSchema(/^smtps?:\/\/./, 'smtps://user:password@host'),
     MAIL_FROM: addressSchema(/\S@\S/, 'Plumbline <hello@example.com>'),
     TOKEN_SECRET: z.string('Give at least 32 random characters: openssl rand -base64 32').min(32),
     MEDIA_DIR: z.string('Name the folder that holds class videos.'),

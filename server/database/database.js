@@ -38,7 +38,9 @@ export function openDatabase(connectionString) {
       await tx.query('COMMIT');
       return result;
     } catch (error) {
-      await tx.query('ROLLBACK').catch(() => (isBroken = true));
+      // Closing a connection that has stopped answering undoes the work too, with no second wait.
+      isBroken = error.code === 'unavailable';
+      if (!isBroken) await tx.query('ROLLBACK').catch(() => (isBroken = true));
       throw error;
     } finally {
       client.release(isBroken);

@@ -11,4 +11,7 @@ export const migrate = (databaseUrl) =>
     advisoryLockMode: 'wait',
     singleTransaction: true,
     log: () => {},
+  }).catch((cause) => {
+    const reason = cause.message || cause.code;
+    throw new Error(`The database at DATABASE_URL can’t be prepared: ${reason}`, { cause });
   });

@@ -13,7 +13,7 @@ test('a server with a wrong setting says so and ends', async () => {
   await assert.rejects(spawnServer({ ...env, TOKEN_SECRET: '' }), /Exit code 1: .*TOKEN_SECRET/s);
 });
 
-test('a server that is told to stop answers what it has begun, then ends cleanly', async (t) => {
+test('a server that is told to stop, even twice, answers what it has begun, then ends cleanly', async (t) => {
   const { url, stop } = await spawnServer(env);
   t.after(stop);
   const account = await createCaller(url, mail).signIn();
@@ -23,9 +23,9 @@ test('a server that is told to stop answers what it has begun, then ends cleanly
     await tx.query('LOCK sessions');
     const inFlight = account.request('POST', '/sessions', sampleSession(1));
     await untilBlocked(db, inFlight);
-    const exitCode = stop();
+    stop();
     while (await isListening());
-    return { saving: inFlight, stopping: exitCode };
+    return { saving: inFlight, stopping: stop() };
   });
   assert.equal((await saving).status, 201);
   assert.equal(await stopping, 0);

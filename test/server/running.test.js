@@ -36,6 +36,7 @@ test('every setting to fix is named at once, without its value', () => {
   );
   for (const [name, value, named = name] of [
     ['DATABASE_URL', 'mysql://user:hidden@host/db'],
+    ['SMTP_URL', 'smtps://user:hidden#1@host'],
     ['TOKEN_SECRET', 'hidden'],
     ['PORT', '70000'],
     ['TRUST_PROXY', 'true'],

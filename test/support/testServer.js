@@ -65,6 +65,7 @@ export async function createSurroundings(extraEnv) {
     MAIL_FROM: 'Plumbline <hello@example.com>',
     TOKEN_SECRET: randomBytes(32).toString('hex'),
     MEDIA_DIR: mediaDir,
+    HOST: '127.0.0.1',
     PORT: '0',
     TRUST_PROXY: 'loopback',
     LOG_LEVEL: 'silent',

@@ -1,6 +1,6 @@
 const TITLE = 'Your Plumbline sign-in code';
 const REASSURANCE =
-  'If you didn’t ask for it, you can ignore this e-mail. Keep the code to yourself: we will never ask you for it.';
+  'If you didn’t ask for it, you can ignore this e-mail. Don’t share the code with anyone.';
 
 // The subject leaves the code out, as mail servers log subjects and locked phones show them.
 // There are no links or images, so nothing reports that the mail was opened, and no colours,

@@ -14,9 +14,6 @@ const thirtyTwoBytes = z.string().regex(/^[\w-]{43}$/);
 const answerSchema = z.looseObject({ state: thirtyTwoBytes });
 const redemptionSchema = z.object({ ticket: z.string(), codeVerifier: z.string() });
 
-const expired = () =>
-  new Refusal(400, 'signInExpired', 'That sign-in has expired. Please start again in the app.');
-
 /** Redirects to where `work` says. The browser goes back to the app even if that fails. */
 async function redirectAfter(reply, redirectUri, work) {
   const toApp = (outcome) => `${redirectUri}?${new URLSearchParams(outcome)}`;
@@ -59,8 +56,9 @@ export default async function socialRoutes(app, { db, settings, providers, ident
     const provider = providerOf(request);
     const answer = parseInput(answerSchema, request.body ?? request.query);
     const visit = await closeVisit(db, provider.id, answer.state);
-    if (!visit) throw expired();
-    return redirectAfter(reply, visit.redirectUri, async (toApp) => {
+    const redirectUri = visit?.redirectUri ?? settings.social.redirectUrls[0];
+    return redirectAfter(reply, redirectUri, async (toApp) => {
+      if (!visit) return toApp({ error: 'failed' });
       if (CANCELLED.includes(answer.error)) return toApp({ error: 'cancelled' });
       const person = await provider.identify(answer, visit);
       return db.transaction(async (tx) => {
@@ -83,7 +81,9 @@ export default async function socialRoutes(app, { db, settings, providers, ident
     const redemption = parseInput(redemptionSchema, body);
     return db.transaction(async (tx) => {
       const userId = await spendTicket(tx, redemption);
-      if (!userId) throw expired();
+      if (!userId) {
+        throw new Refusal(400, 'signInExpired', 'That sign-in has expired. Please try again.');
+      }
       return signIns.begin(tx, userId);
     });
   });
