@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import colors from '@/constants/colors';
-import { radius, space } from '@/constants/sizes';
+import { radius, size, space } from '@/constants/sizes';
 
 export default StyleSheet.create({
   figures: {
@@ -10,7 +10,12 @@ export default StyleSheet.create({
     backgroundColor: colors.panel,
   },
   figure: { height: 220 },
-  number: { minWidth: space.xl, minHeight: space.xl, borderRadius: radius.pill },
+  number: {
+    minWidth: space.xl,
+    minHeight: space.xl,
+    borderWidth: size.hairline,
+    borderRadius: radius.pill,
+  },
   strong: { fontWeight: '600' },
 
   prompt: { minHeight: 156, borderColor: colors.accentTint, backgroundColor: colors.accentTint },

@@ -110,6 +110,17 @@ test('every link comes back after Bluetooth is switched off and on', async (t) =
   assert.deepEqual(rig.liveSlots(), ['chest', 'pelvis']);
 });
 
+test('a spell with the app suspended costs no link and no heading', async (t) => {
+  const rig = await startSensorRig(t);
+  rig.kit.acquire();
+  await rig.wait(3);
+  const state = rig.kit.store.getState();
+  rig.clock.jump(30_000);
+  await rig.wait(3);
+  assert.equal(rig.kit.store.getState(), state);
+  assert.deepEqual(rig.restarts, ['chest', 'pelvis']);
+});
+
 test('asks for permission only when sensors are wanted, and again on request', async (t) => {
   const rig = await startSensorRig(t);
   const radio = () => rig.kit.store.getState().radio;

@@ -11,7 +11,7 @@ export default function CalibratedStage({ sensors, onDone }) {
     <BigMessage
       picture={<Emblem icon="checkmark-outline" tone="aligned" />}
       title="You’re all set"
-      message="Each class connects and calibrates by itself."
+      message="From now on, just put your sensors on and start a class."
       actions={onDone && <Button label="Done" onPress={onDone} />}
     >
       <RowGroup>

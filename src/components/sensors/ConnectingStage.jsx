@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import Button from '@/components/common/Button';
+import Row from '@/components/common/Row';
+import RowGroup from '@/components/common/RowGroup';
 import { describeFailure, nameSensors } from '@/services/sensors/warmUpWords';
-import common from '@/styles/common.styles';
 import { countOf } from '@/utils/format';
 import Emblem from './Emblem';
 import LinkBadge from './LinkBadge';
@@ -53,11 +53,13 @@ export default function ConnectingStage({ warmUp, sensors, offering, failure }) 
       actions={offering && offer}
     >
       <PhoneFullNotice sensors={sensors} />
-      <View style={[common.wrap, common.centred]}>
-        {sensors.map(({ id, bodySlot, link }) => (
-          <LinkBadge key={id} name={slotTitle(bodySlot)} link={link} />
+      <RowGroup>
+        {(isTrouble && missing.length > 0 ? missing : sensors).map(({ id, bodySlot, link }) => (
+          <Row key={id} title={slotTitle(bodySlot)}>
+            <LinkBadge link={link} />
+          </Row>
         ))}
-      </View>
+      </RowGroup>
     </BigMessage>
   );
 }

@@ -8,8 +8,6 @@ const LINKS = {
   unreachable: { label: 'Can’t connect', icon: 'alert-circle-outline', tone: 'adjust' },
 };
 
-/** With `name`: "Chest: connected". */
-export default function LinkBadge({ link, name }) {
-  const { label, ...look } = LINKS[link];
-  return <Badge label={name ? `${name}: ${label.toLowerCase()}` : label} {...look} />;
+export default function LinkBadge({ link }) {
+  return <Badge {...LINKS[link]} />;
 }

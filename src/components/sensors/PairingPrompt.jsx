@@ -8,12 +8,15 @@ import styles from '@/styles/sensors.styles';
 import PlacementDiagram from './PlacementDiagram';
 import SlotFigure from './SlotFigure';
 
-function wordsFor({ stage, askedSlot, isTakingLong }) {
+function wordsFor({ stage, askedSlot, isTakingLong, pairedSlots }) {
   if (stage === 'wiggling') {
     return [wigglePrompt(askedSlot), 'Turn it quickly back and forth. Leave any others still.'];
   }
   if (stage === 'connecting') return ['Connecting', 'Keep your sensors close to the phone.'];
-  if (!isTakingLong) return ['Switch your sensors on', 'Keep them close, and they’ll appear here.'];
+  if (!isTakingLong) {
+    const which = pairedSlots.length > 0 ? 'new sensors' : 'sensors';
+    return [`Switch your ${which} on`, 'Keep them close to the phone, and they’ll appear here.'];
+  }
   return [
     'Still looking',
     'Check that each sensor is charged, switched on and not connected to another app. WitMotion and Movella DOT sensors work with Plumbline.',
@@ -32,7 +35,7 @@ export default function PairingPrompt({ stage, askedSlot, isTakingLong, pairedSl
       </View>
     );
   }
-  const [title, message] = wordsFor({ stage, askedSlot, isTakingLong });
+  const [title, message] = wordsFor({ stage, askedSlot, isTakingLong, pairedSlots });
   return (
     <Card style={[common.row, styles.prompt]}>
       <View aria-live="polite" style={[common.fill, common.tightStack]}>

@@ -4,7 +4,7 @@ import colors from '@/constants/colors';
 import { SLOTS } from '@/schema/slots';
 import common from '@/styles/common.styles';
 import styles from '@/styles/sensors.styles';
-import PlacementFigure from './PlacementFigure';
+import PlacementFigure, { MARK_LOOKS } from './PlacementFigure';
 import { WORN_ON, slotTitle } from './sensorWords';
 
 const VIEWS = { front: 'Front', back: 'Back' };
@@ -15,7 +15,7 @@ export default function PlacementDiagram({ slots, pairedSlots = [] }) {
   const marks = Object.fromEntries(
     shown.map((slot, index) => [
       slot,
-      { label: String(index + 1), color: pairedSlots.includes(slot) ? 'aligned' : 'accent' },
+      { label: String(index + 1), ...MARK_LOOKS[pairedSlots.includes(slot) ? 'paired' : 'plain'] },
     ]),
   );
   return (
@@ -33,9 +33,13 @@ export default function PlacementDiagram({ slots, pairedSlots = [] }) {
       {shown.map((slot) => (
         <View key={slot} style={common.row}>
           <View
-            style={[common.centred, styles.number, { backgroundColor: colors[marks[slot].color] }]}
+            style={[
+              common.centred,
+              styles.number,
+              { backgroundColor: marks[slot].ground, borderColor: colors[marks[slot].color] },
+            ]}
           >
-            <Text variant="badge" color="onAccent">
+            <Text variant="badge" color={marks[slot].color}>
               {marks[slot].label}
             </Text>
           </View>

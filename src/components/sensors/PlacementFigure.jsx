@@ -4,42 +4,51 @@ import { drawPlacement } from '@/coach/figure/drawPlacement';
 import colors from '@/constants/colors';
 
 // In the drawing's centimetres.
-const MARKER = { radius: 8, edge: 1.6, fontSize: 10.5, baseline: 3.7 };
+const MARKER = { radius: 8, edge: 1.2, fontSize: 10.5, baseline: 3.7, centredWithin: 2 };
 
-/** The body from the 'front' or the 'back'. `marks` gives `{ label, color }` for each slot shown. */
+export const MARK_LOOKS = {
+  plain: { ground: colors.page, color: 'ink' },
+  paired: { ground: colors.aligned, color: 'onAccent' },
+};
+
+const drawings = {};
+const drawingFrom = (seenFrom) => (drawings[seenFrom] ??= drawPlacement(seenFrom));
+
+/** A limb's sensor faces away from the body, which its arrow shows. */
+function Marker({ x, y, label, ground, color, scale = 1 }) {
+  const outward = Math.abs(x) > MARKER.centredWithin ? Math.sign(x) : 0;
+  return (
+    <G transform={`translate(${x} ${y}) scale(${scale})`}>
+      {outward !== 0 && (
+        <Path d={`M${10 * outward} -3.5v7l${4.5 * outward} -3.5Z`} fill={colors.ink} />
+      )}
+      <Circle r={MARKER.radius} fill={ground} stroke={colors[color]} strokeWidth={MARKER.edge} />
+      <SvgText
+        y={MARKER.baseline}
+        fill={colors[color]}
+        fontFamily="sans-serif"
+        fontSize={MARKER.fontSize}
+        fontWeight="700"
+        textAnchor="middle"
+      >
+        {label}
+      </SvgText>
+    </G>
+  );
+}
+
+/** The body from the 'front' or the 'back'. `marks` gives each shown slot's look and label. */
 export default function PlacementFigure({ seenFrom, marks, style }) {
-  const { viewBox, shapes, markers } = drawPlacement(seenFrom);
+  const { viewBox, shapes, markers } = drawingFrom(seenFrom);
   return (
     <View style={style} aria-hidden>
       <Svg viewBox={viewBox} width="100%" height="100%" style={StyleSheet.absoluteFill}>
         {shapes.map(({ key, d, fill }) => (
           <Path key={key} d={d} fill={fill} />
         ))}
-        {markers
-          .filter(({ slot }) => marks[slot])
-          .map(({ slot, x, y }) => (
-            <G key={slot}>
-              <Circle
-                cx={x}
-                cy={y}
-                r={MARKER.radius}
-                fill={colors[marks[slot].color]}
-                stroke={colors.page}
-                strokeWidth={MARKER.edge}
-              />
-              <SvgText
-                x={x}
-                y={y + MARKER.baseline}
-                fill={colors.onAccent}
-                fontFamily="sans-serif"
-                fontSize={MARKER.fontSize}
-                fontWeight="700"
-                textAnchor="middle"
-              >
-                {marks[slot].label}
-              </SvgText>
-            </G>
-          ))}
+        {markers.map(
+          ({ slot, x, y }) => marks[slot] && <Marker key={slot} x={x} y={y} {...marks[slot]} />,
+        )}
       </Svg>
     </View>
   );

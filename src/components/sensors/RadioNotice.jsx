@@ -7,13 +7,14 @@ export default function RadioNotice({ radio }) {
   const { open, failed } = useSystemSettings(radio);
   if (!(radio in RADIO_PROBLEMS)) return null;
   const { icon, title, message } = RADIO_PROBLEMS[radio];
+  const action = open && !failed && { label: 'Open settings', onPress: open };
   return (
     <Notice
       role="alert"
       tone="adjust"
       icon={icon}
-      message={`${title}. ${message}`}
-      action={open && !failed && { label: 'Open settings', onPress: open }}
+      message={action ? `${title}.` : `${title}. ${message}`}
+      action={action}
     />
   );
 }

@@ -22,10 +22,10 @@ const MOUNTAIN = {
 };
 
 function wordsFor(phase, failure) {
-  if (phase === 'measuring') return ['Hold still', 'Breathe gently. This takes three seconds.'];
-  if (!failure) return ['Stand tall', 'Feet parallel, palms facing your thighs. Look ahead.'];
+  if (phase === 'measuring') return ['Hold still', 'Breathe gently.\nThis takes three seconds.'];
+  if (!failure) return ['Stand tall', 'Feet parallel, palms facing your thighs.\nLook ahead.'];
   const { title, advice } = describeFailure(failure);
-  return [title, phase === 'stopped' ? advice : `${advice} Stand tall, and we’ll try again.`];
+  return [title, phase === 'stopped' ? advice : `${advice}\nStand tall, and we’ll try again.`];
 }
 
 export default function StandingStage({ warmUp, phase, progress, failure }) {

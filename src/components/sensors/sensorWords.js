@@ -6,13 +6,13 @@ import { capitalise } from '@/utils/format';
 export const slotTitle = (slot) => capitalise(SLOT_NAMES[slot]);
 
 export const WORN_ON = Object.fromEntries([
-  ['chest', 'On your breastbone, facing forward.'],
-  ['pelvis', 'At the back of your waistband, facing backward.'],
+  ['chest', 'Breastbone, facing forward.'],
+  ['pelvis', 'Back of your waistband, facing back.'],
   ...SIDES.flatMap((side) => [
-    [`${side}Thigh`, `Halfway down the outer side, facing ${side}.`],
-    [`${side}Shin`, `On the outer side of your calf, facing ${side}.`],
-    [`${side}UpperArm`, `Halfway down the outer side, facing ${side}.`],
-    [`${side}Wrist`, 'Like a watch, on the back of your wrist.'],
+    [`${side}Thigh`, `Outer side, facing ${side}.`],
+    [`${side}Shin`, `Outer side, facing ${side}.`],
+    [`${side}UpperArm`, `Outer side, facing ${side}.`],
+    [`${side}Wrist`, 'Worn like a watch.'],
   ]),
 ]);
 

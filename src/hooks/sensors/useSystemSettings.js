@@ -7,8 +7,8 @@ import { useAccount } from '../useAccount';
 /** Opens the settings that mend a radio problem, if any do, and tries again on the way back. */
 export function useSystemSettings(problem) {
   const { kit } = useAccount();
-  const { mutate, reset, isSuccess, isError } = useMutation({
-    mutationFn: async () => OPEN_SETTINGS[problem](),
+  const { mutate, reset, isSuccess, isError, variables } = useMutation({
+    mutationFn: async (opened) => OPEN_SETTINGS[opened](),
   });
 
   // Only after a visit: Android's permission dialog also counts as leaving the app, and trying
@@ -23,5 +23,8 @@ export function useSystemSettings(problem) {
     return () => subscription.remove();
   }, [isSuccess, kit, reset]);
 
-  return { open: OPEN_SETTINGS[problem] && (() => mutate()), failed: isError };
+  return {
+    open: OPEN_SETTINGS[problem] && (() => mutate(problem)),
+    failed: isError && variables === problem,
+  };
 }

@@ -11,13 +11,14 @@ const WATCH = {
 
 /**
  * The health of each wanted sensor's link, judged by its samples and not by what the phone says.
- * The store maps a hardware ID to `{ link, cause, battery }`, and changes only when one of those does.
+ * The store maps a hardware ID to `{ link, cause, battery }`, and is not updated per sample.
  */
 export function createLinks(sensors) {
   const store = createStore(() => ({}));
   const samples = createSignal();
   const heardMs = new Map();
   let watchdog = null;
+  let checkedMs = 0;
 
   const update = (id, change) => store.setState((all) => ({ [id]: { ...all[id], ...change } }));
 
@@ -34,6 +35,9 @@ export function createLinks(sensors) {
 
   function checkSilence() {
     const nowMs = performance.now();
+    // While the app was suspended, it was the one not listening.
+    if (nowMs - checkedMs >= WATCH.lostMs) heardMs.clear();
+    checkedMs = nowMs;
     for (const id of Object.keys(store.getState())) {
       if (!sensors.isConnected(id) || !heardMs.has(id)) heardMs.set(id, nowMs);
       const silentMs = nowMs - heardMs.get(id);

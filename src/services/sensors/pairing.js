@@ -27,10 +27,12 @@ export function startPairing({ kit, voice, haptics }) {
     error: null,
   }));
   let saving = false;
+  let hasPaired = false;
 
   async function assign(id, slot) {
     const sensor = nearby.store.getState().found.find((each) => each.id === id);
     await kit.assign(id, slot, { nickname: defaultNickname(sensor), lastBattery: sensor.battery });
+    hasPaired = true;
     store.setState({ error: null });
     haptics.success();
   }
@@ -41,14 +43,14 @@ export function startPairing({ kit, voice, haptics }) {
     saving = false;
   }
 
-  function stageOf(found, unpaired, freeSlot) {
+  function stageOf(unpaired, freeSlot) {
     if (freeSlot && unpaired.some(({ link }) => link === 'live')) return 'wiggling';
     if (freeSlot && unpaired.some(({ link }) => link === 'connecting')) return 'connecting';
-    return found.length > unpaired.length ? 'wearing' : 'searching';
+    return hasPaired ? 'wearing' : 'searching';
   }
 
   function announce({ stage, askedSlot }, before) {
-    if (askedSlot === before.askedSlot) return;
+    if (stage === before.stage && askedSlot === before.askedSlot) return;
     voice.stop();
     if (askedSlot) voice.narrate(`${wigglePrompt(askedSlot)}.`);
     else if (stage === 'wearing') voice.narrate('Paired. Put each one on, then tap Calibrate.');
@@ -60,7 +62,7 @@ export function startPairing({ kit, voice, haptics }) {
     const { sensors } = kit.store.getState();
     const unpaired = found.filter(({ id }) => !sensors.some((sensor) => sensor.id === id));
     const freeSlot = SLOTS.find((slot) => !sensors.some(({ bodySlot }) => bodySlot === slot));
-    const stage = stageOf(found, unpaired, freeSlot);
+    const stage = stageOf(unpaired, freeSlot);
     const askedSlot = stage === 'wiggling' ? freeSlot : null;
 
     const before = store.getState();

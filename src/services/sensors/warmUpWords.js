@@ -17,7 +17,7 @@ export const CALIBRATED = 'Calibrated.';
 export const SEE_PHONE = 'Your phone shows what you can do.';
 
 const FAILURES = {
-  moved: { what: 'moved', advice: 'Check that it’s snug.' },
+  moved: { what: 'moved', advice: 'Check that it’s snug, and keep still.' },
   silent: { what: 'went quiet', advice: 'Check that it’s switched on.' },
   flat: { what: 'is lying flat', advice: 'Put it on, and stand up.' },
 };
