@@ -154,8 +154,8 @@ export default [
     easierOption: 'Stay higher, with your hand on your thigh.',
     caution: 'Look down if your neck is tender.',
     posture: {
-      pelvis: { side: 56, turn: 14 },
-      chest: { side: 83 },
+      pelvis: { side: 61, turn: 14 },
+      chest: { side: 74 },
       head: { turn: -40 },
       leftLeg: { lift: 44, out: 88, roll: 88, bend: 5, planted: 85 },
       rightLeg: { lift: 26, out: 90, planted: 25 },
@@ -171,7 +171,7 @@ export default [
       leftArm: { lift: 4, out: 60, bend: 8 },
     },
     rules: [
-      shouldersStacked(58),
+      shouldersStacked(55),
       chestOpen([-50, 18]),
       kneeStraight('right'),
       kneeTracking('left', within(22)),

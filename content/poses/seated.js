@@ -2,7 +2,6 @@ import { within } from '../rules/bands.js';
 import {
   backLong,
   chestCentred,
-  chestSquare,
   chestUpright,
   hipsGrounded,
   shouldersLevel,
@@ -111,7 +110,7 @@ export default [
       legs: EASED_LONG_LEG,
       arms: { lift: 40, bend: 30 },
     },
-    rules: [shouldersLevelInFold(), hipsGrounded(within(14)), chestSquare(within(24))],
+    rules: [shouldersLevelInFold(), hipsGrounded(within(14))],
   },
   {
     family: 'boat',

@@ -2,6 +2,7 @@
 import { measureAngle } from '../../src/coach/angles.js';
 import { buildSkeleton } from '../../src/coach/figure/skeleton.js';
 import { postureToBody } from '../../src/coach/posture.js';
+import { isInPose } from '../../src/coach/readings.js';
 import { wrapDeg } from '../../src/coach/rotation.js';
 import { LIMB_MOVEMENTS, TRUNK_MOVEMENTS, bendsBackwards, move } from './movements.js';
 
@@ -70,7 +71,9 @@ export function breakRule(pose, rule, direction, beyondDeg) {
   const changesRule = ({ slots }) => slots.some((slot) => rule.requiredSlots.includes(slot));
   const attempt = (from, movement, deg) => {
     const body = move(from, movement, deg);
-    return bendsBackwards(body) ? [] : { body, cost: awkwardness(body, deg) };
+    return bendsBackwards(body) || !isInPose(body, reference)
+      ? []
+      : { body, cost: awkwardness(body, deg) };
   };
 
   const faults = [...TRUNK_MOVEMENTS, ...LIMB_MOVEMENTS].filter(changesRule).flatMap((movement) =>

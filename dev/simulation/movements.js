@@ -8,16 +8,22 @@ const PAST_STRAIGHT = 0.09;
 // A movement turns `slots` together about an axis of the first. Knees and elbows only hinge.
 const about = (axes, ...slots) => axes.map((axis) => ({ axis, slots }));
 
-const slotsOfBoth = (kind) => LIMBS.filter((limb) => limb.kind === kind).flatMap(({ upper, lower }) => [upper, lower]);
+const slotsOfBoth = (kind) =>
+  LIMBS.filter((limb) => limb.kind === kind).flatMap(({ upper, lower }) => [upper, lower]);
 
-export const TRUNK_MOVEMENTS = [['chest'], ['pelvis'], ['pelvis', 'chest']].flatMap((slots) => about([X, Y, Z], ...slots));
+export const TRUNK_MOVEMENTS = [['chest'], ['pelvis'], ['pelvis', 'chest']].flatMap((slots) =>
+  about([X, Y, Z], ...slots),
+);
 
-export const LIMB_MOVEMENTS = [...['leg', 'arm'].flatMap((kind) => about([Y], ...slotsOfBoth(kind))), ...LIMBS.flatMap(({ upper, lower }) => [
-  ...about([Y, X], upper, lower),
-  ...about([X], lower, upper),
-  ...about([Y], upper),
-  ...about([Y], lower),
-])];
+export const LIMB_MOVEMENTS = [
+  ...['leg', 'arm'].flatMap((kind) => about([Y], ...slotsOfBoth(kind))),
+  ...LIMBS.flatMap(({ upper, lower }) => [
+    ...about([Y, X], upper, lower),
+    ...about([X], lower, upper),
+    ...about([Y], upper),
+    ...about([Y], lower),
+  ]),
+];
 
 export function move(body, { axis, slots }, deg) {
   const turn = turnAbout(rotate(body[slots[0]].segmentToWorld, axis), deg);
