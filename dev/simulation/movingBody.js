@@ -1,7 +1,7 @@
 // A person who glides from posture to posture, never quite exact and never quite still.
 import { quat } from 'gl-matrix';
 import { X, Y, Z, compose, turnAbout } from '../../src/coach/rotation.js';
-import { SIDES, SLOTS } from '../../src/schema/slots.js';
+import { SIDES, SLOTS, mapSlots } from '../../src/schema/slots.js';
 import { createWander } from './wander.js';
 
 // Standard deviations, in degrees.
@@ -9,7 +9,6 @@ const STANCE = { lean: 2, trunkTurn: 2, legTurn: 6, armTurn: 10, forearmTurn: 10
 const POSTURE_MISS_DEG = 1.5;
 const SWAY = { deg: 0.5, periodSec: [3, 11] };
 
-const bySlot = (make) => Object.fromEntries(SLOTS.map((slot) => [slot, make(slot)]));
 const turned = (xDeg, yDeg, zDeg) =>
   compose(turnAbout(X, xDeg), turnAbout(Y, yDeg), turnAbout(Z, zDeg));
 
@@ -26,14 +25,16 @@ function naturalStance(random) {
     turnDeg[`${side}UpperArm`] = armDeg;
     turnDeg[`${side}Wrist`] = armDeg + random.normal(STANCE.forearmTurn);
   }
-  return bySlot((slot) =>
+  return mapSlots(SLOTS, (slot) =>
     turned(random.normal(STANCE.lean), random.normal(STANCE.lean), turnDeg[slot]),
   );
 }
 
 /** Starts in mountain pose. */
 export function createMovingBody(random) {
-  const sways = bySlot(() => [X, Y, Z].map(() => createWander(random, SWAY.deg, SWAY.periodSec)));
+  const sways = mapSlots(SLOTS, () =>
+    [X, Y, Z].map(() => createWander(random, SWAY.deg, SWAY.periodSec)),
+  );
   const stance = naturalStance(random);
   let glide = { from: stance, to: stance, startMs: 0, endMs: 0 };
 
@@ -49,8 +50,8 @@ export function createMovingBody(random) {
     moveTo(body, nowMs, seconds) {
       const miss = () => turned(...[X, Y, Z].map(() => random.normal(POSTURE_MISS_DEG)));
       glide = {
-        from: bySlot((slot) => intendedAt(slot, nowMs)),
-        to: bySlot((slot) => compose(body[slot].segmentToWorld, miss())),
+        from: mapSlots(SLOTS, (slot) => intendedAt(slot, nowMs)),
+        to: mapSlots(SLOTS, (slot) => compose(body[slot].segmentToWorld, miss())),
         startMs: nowMs,
         endMs: nowMs + 1000 * seconds,
       };

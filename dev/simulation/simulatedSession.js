@@ -22,7 +22,7 @@ export function simulateSession({ yogaClass, posesById, slots, manner, random })
 
   for (let tMs = 0, isOver = false; !isOver; tMs += TICK_MS) {
     for (const [slot, quat] of readAll(tMs)) tracker.addSample(slot, tMs, quat);
-    const { events, step } = run.advance(tMs / 1000, tracker.bodyAt(tMs));
+    const { events, step } = run.advance(tMs / 1000, tracker.getBody(tMs));
     isOver = !step;
     for (const { kind } of isOver ? [] : events) {
       if (kind === 'leadIn') practitioner.enter(step.pose, { manner, slots }, tMs);

@@ -1,21 +1,29 @@
 // A body is { [slot]: { segmentToWorld, headingKnown } }, without the slots that are not measured.
 import { vec3 } from 'gl-matrix';
 import { ANGLE_SLOTS } from '../schema/jointAngles.js';
-import { Y, Z, compose, degreesBetween, inverse, rotate, toDegree, twistDeg } from './rotation.js';
+import {
+  Y,
+  Z,
+  asinDeg,
+  degreesBetween,
+  getChildToParent,
+  getRollDeg,
+  getTiltDeg,
+  getUpVector,
+  inverse,
+  rotate,
+  toDegree,
+  twistDeg,
+} from './rotation.js';
 
 // With the legs closer than this, there is no stride for the hips to be square to.
 const MIN_STRIDE_DEG = 20;
 
-const asinDeg = (sine) => toDegree(Math.asin(Math.max(-1, Math.min(1, sine))));
-const upSeenFrom = (segmentToWorld) => rotate(inverse(segmentToWorld), Z);
-
 const bend = (a, b) => degreesBetween(rotate(a, Z), rotate(b, Z));
-const tilt = (segment) => degreesBetween(rotate(segment, Z), Z);
-const twistToLeft = (pelvis, chest) => twistDeg(compose(inverse(pelvis), chest));
-const leftSideRise = (segment) => asinDeg(upSeenFrom(segment)[1]);
+const getSpineTwistDeg = (pelvis, chest) => twistDeg(getChildToParent(pelvis, chest));
 
 const leanAlong = (axisIndex) => (segment) => {
-  const up = upSeenFrom(segment);
+  const up = getUpVector(segment);
   return toDegree(Math.atan2(-up[axisIndex], up[2]));
 };
 
@@ -28,14 +36,14 @@ function hipsTurnedToLeft(pelvis, leftThigh, rightThigh) {
 
 const KINDS = [
   { names: /Flexion|Elevation|legSpread|spineBend/, measure: bend, needsHeading: true },
-  { names: /spineTwist/, measure: twistToLeft, needsHeading: true },
+  { names: /spineTwist/, measure: getSpineTwistDeg, needsHeading: true },
   { names: /hipSquare/, measure: hipsTurnedToLeft, needsHeading: true },
-  { names: /Tilt/, measure: tilt },
+  { names: /Tilt/, measure: getTiltDeg },
   { names: /ForwardLean/, measure: leanAlong(0) },
   { names: /SideLean/, measure: leanAlong(1) },
-  { names: /Level/, measure: leftSideRise },
-  { names: /leftKneeInward/, measure: (_thigh, shin) => leftSideRise(shin) },
-  { names: /rightKneeInward/, measure: (_thigh, shin) => -leftSideRise(shin) },
+  { names: /Level/, measure: getRollDeg },
+  { names: /leftKneeInward/, measure: (_thigh, shin) => getRollDeg(shin) },
+  { names: /rightKneeInward/, measure: (_thigh, shin) => -getRollDeg(shin) },
 ];
 
 const ANGLES = Object.fromEntries(

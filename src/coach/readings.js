@@ -1,21 +1,21 @@
 // Compares a measured body with a pose at one moment.
 import { measureAngle } from './angles.js';
 import { toleranceAt } from './feedbackLevels.js';
-import { Z, degreesBetween, inverse, rotate, wrapDeg } from './rotation.js';
+import { getTiltDifferenceDeg, wrapDeg } from './rotation.js';
 
 const OUT_OF_POSE_DEG = 60;
 // Longer than the gaps between a healthy link's bursts.
 const FRESH_SEC = 0.3;
 
-const upSeenFrom = ({ segmentToWorld }) => rotate(inverse(segmentToWorld), Z);
-
 /** False while the trunk is so far from the pose's that the user is resting or still arriving. */
 export function isInPose(body, referenceBody) {
   const trunk = body.chest ? 'chest' : 'pelvis';
   if (!body[trunk]) return true;
-  return (
-    degreesBetween(upSeenFrom(body[trunk]), upSeenFrom(referenceBody[trunk])) <= OUT_OF_POSE_DEG
+  const differenceDeg = getTiltDifferenceDeg(
+    body[trunk].segmentToWorld,
+    referenceBody[trunk].segmentToWorld,
   );
+  return differenceDeg <= OUT_OF_POSE_DEG;
 }
 
 /** One reading for each rule that can be measured. `missDeg` is how far it is outside its band. */

@@ -19,6 +19,26 @@ export const rotate = (rotation, vector) => vec3.transformQuat([], vector, rotat
 export const compose = (...rotations) => rotations.reduce((a, b) => quat.multiply([], a, b));
 
 export const degreesBetween = (a, b) => toDegree(vec3.angle(a, b));
+export const asinDeg = (sine) => toDegree(Math.asin(Math.max(-1, Math.min(1, sine))));
+
+export const getChildToParent = (parentToWorld, childToWorld) =>
+  quat.multiply([], inverse(parentToWorld), childToWorld);
+
+/** The world's Z axis in the segment's frame. It is independent of heading. */
+export const getUpVector = ([x, y, z, w]) => [
+  2 * (x * z - w * y),
+  2 * (y * z + w * x),
+  1 - 2 * (x * x + y * y),
+];
+
+/** The angle between the segment's Z axis and the world's. */
+export const getTiltDeg = (segmentToWorld) => 90 - asinDeg(getUpVector(segmentToWorld)[2]);
+
+/** The elevation of the segment's Y axis: positive when its left side is higher. */
+export const getRollDeg = (segmentToWorld) => asinDeg(getUpVector(segmentToWorld)[1]);
+
+/** The angle between two orientations, ignoring their headings. */
+export const getTiltDifferenceDeg = (a, b) => degreesBetween(getUpVector(a), getUpVector(b));
 
 /** The size of the smallest turn from one rotation to another. */
 export const degreesApart = (a, b) =>
@@ -29,6 +49,9 @@ export const wrapDeg = (deg) => deg - 360 * Math.round(deg / 360);
 
 /** How far a rotation turns about Z. */
 export const twistDeg = (rotation) => wrapDeg(toDegree(2 * Math.atan2(rotation[2], rotation[3])));
+
+/** The rotation about the world's Z axis from one orientation to another. */
+export const getHeadingChangeDeg = (from, to) => twistDeg(compose(to, inverse(from)));
 
 const NORM_TOLERANCE = 0.05;
 

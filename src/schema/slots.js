@@ -15,3 +15,10 @@ export const SLOT_NAMES = {
 export const SLOTS = Object.keys(SLOT_NAMES);
 
 export const SIDES = ['left', 'right'];
+
+/** Builds { [slot]: getValue(slot) }. */
+export function mapSlots(slots, getValue) {
+  const values = {};
+  for (const slot of slots) values[slot] = getValue(slot);
+  return values;
+}

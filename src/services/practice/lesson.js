@@ -5,7 +5,7 @@ import { describeCoverage } from '../../coach/coverage.js';
 import { scheduleClass } from '../../coach/schedule.js';
 import { createTimerClock } from './timerClock.js';
 
-const TICK_MS = 50;
+export const TICK_MS = 50;
 const REDRAW_MS = 200;
 
 function viewOfForm(form) {

@@ -17,7 +17,7 @@ export function startSensing({ kit, rules }) {
   const subscriptions = [
     kit.onSample((slot, tMs, quat) => tracker?.addSample(slot, tMs, quat)),
     kit.onLowBattery(({ slot }) => (lowSinceMs[slot] = performance.now())),
-    kit.onRestart((slot) => tracker?.restart(slot)),
+    kit.onRestart((slot) => tracker?.markRestarted(slot)),
   ];
 
   function letGo() {
@@ -38,7 +38,7 @@ export function startSensing({ kit, rules }) {
       if (trackedSlots.length === 0) letGo();
     },
 
-    bodyAt: (nowMs) => tracker?.bodyAt(nowMs) ?? {},
+    bodyAt: (nowMs) => tracker?.getBody(nowMs) ?? {},
 
     status: () => ({
       trackedSlots,
@@ -47,7 +47,7 @@ export function startSensing({ kit, rules }) {
       lowBatterySlots: trackedSlots.filter(
         (slot) => performance.now() - lowSinceMs[slot] < BATTERY_WARNING_MS,
       ),
-      slotsToCheck: tracker?.slotsToCheck() ?? [],
+      slotsToCheck: tracker?.getRejectedSlots() ?? [],
     }),
 
     stop() {
