@@ -7,6 +7,7 @@ import {
   asinDeg,
   degreesBetween,
   getChildToParent,
+  getPitchDeg,
   getRollDeg,
   getTiltDeg,
   getUpVector,
@@ -22,10 +23,10 @@ const MIN_STRIDE_DEG = 20;
 const bend = (a, b) => degreesBetween(rotate(a, Z), rotate(b, Z));
 const getSpineTwistDeg = (pelvis, chest) => twistDeg(getChildToParent(pelvis, chest));
 
-const leanAlong = (axisIndex) => (segment) => {
-  const up = getUpVector(segment);
-  return toDegree(Math.atan2(-up[axisIndex], up[2]));
-};
+function getSideLeanDeg(segmentToWorld) {
+  const [, y, z] = getUpVector(segmentToWorld);
+  return toDegree(Math.atan2(-y, z));
+}
 
 function hipsTurnedToLeft(pelvis, leftThigh, rightThigh) {
   if (bend(leftThigh, rightThigh) < MIN_STRIDE_DEG) return null;
@@ -39,8 +40,8 @@ const KINDS = [
   { names: /spineTwist/, measure: getSpineTwistDeg, needsHeading: true },
   { names: /hipSquare/, measure: hipsTurnedToLeft, needsHeading: true },
   { names: /Tilt/, measure: getTiltDeg },
-  { names: /ForwardLean/, measure: leanAlong(0) },
-  { names: /SideLean/, measure: leanAlong(1) },
+  { names: /ForwardLean/, measure: getPitchDeg },
+  { names: /SideLean/, measure: getSideLeanDeg },
   { names: /Level/, measure: getRollDeg },
   { names: /leftKneeInward/, measure: (_thigh, shin) => getRollDeg(shin) },
   { names: /rightKneeInward/, measure: (_thigh, shin) => -getRollDeg(shin) },

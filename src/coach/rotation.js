@@ -34,6 +34,12 @@ export const getUpVector = ([x, y, z, w]) => [
 /** The angle between the segment's Z axis and the world's. */
 export const getTiltDeg = (segmentToWorld) => 90 - asinDeg(getUpVector(segmentToWorld)[2]);
 
+/** The rotation about the segment's Y axis from upright: positive when it leans forward. */
+export function getPitchDeg(segmentToWorld) {
+  const [x, , z] = getUpVector(segmentToWorld);
+  return toDegree(Math.atan2(-x, z));
+}
+
 /** The elevation of the segment's Y axis: positive when its left side is higher. */
 export const getRollDeg = (segmentToWorld) => asinDeg(getUpVector(segmentToWorld)[1]);
 

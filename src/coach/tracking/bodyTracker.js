@@ -1,14 +1,16 @@
 // Converts sensor samples to segment orientations, and refines each sensor's offsets from stationary
 // postures. docs/body-tracking.md describes the method.
-import { mapSlots } from '../../schema/slots.js';
+import { SIDES, mapSlots } from '../../schema/slots.js';
 import { ALL_CONSTRAINTS } from './constraints.js';
 import { createDriftObserver } from './driftObserver.js';
 import { createHeadingRecovery } from './headingRecovery.js';
+import { createKneeMotionCheck } from './kneeMotionCheck.js';
 import { applyOffsets, createOffsetEstimator } from './offsetEstimator.js';
 import { createPlacementMonitor } from './placementMonitor.js';
 import { createPostureGate } from './postureGate.js';
+import { selectSegments } from './segments.js';
 import { createSensorStream } from './sensorStream.js';
-import { TIMING } from './tuning.js';
+import { KNEE_MOTION_CHECK, TIMING } from './tuning.js';
 
 /** `standing` is the calibration result. Only `addSample` advances the estimate. */
 export function createBodyTracker(standing, startMs) {
@@ -19,6 +21,7 @@ export function createBodyTracker(standing, startMs) {
   const driftObserver = createDriftObserver(estimator);
   const headingRecovery = createHeadingRecovery(slots, estimator);
   const placementMonitor = createPlacementMonitor(estimator);
+  const kneeChecks = SIDES.map((side) => createKneeMotionCheck(side, estimator));
   const postureGate = createPostureGate();
   const { isHeadingKnown } = headingRecovery;
   const { isTrusted, getRejectedSlots } = placementMonitor;
@@ -37,6 +40,17 @@ export function createBodyTracker(standing, startMs) {
     }
   }
 
+  function checkKnees(activeSlots, nowMs) {
+    const recentSlots = activeSlots.filter(
+      (slot) => streams[slot].getSampleAgeSec(nowMs) <= KNEE_MOTION_CHECK.maxSampleAgeSec,
+    );
+    const rawOrientations = mapSlots(recentSlots, getRawOrientation);
+    for (const check of kneeChecks) {
+      if (postureGate.tryAdmit(check, rawOrientations))
+        check.update(...selectSegments(check, rawOrientations));
+    }
+  }
+
   function updateEstimate(nowMs) {
     const activeSlots = [];
     const stationarySlots = [];
@@ -49,6 +63,7 @@ export function createBodyTracker(standing, startMs) {
     }
     lastUpdateMs = nowMs;
 
+    checkKnees(activeSlots, nowMs);
     const alignedSlots = stationarySlots.filter(isHeadingKnown);
     driftObserver.update(mapSlots(alignedSlots, getRawOrientation), nowMs);
     // Each of the following steps is expensive, so an update runs only the first that has work.

@@ -116,3 +116,17 @@ export const PLACEMENT = {
   priorWeights: { front: 0.1, back: 0.01, opposite: 0.02, strapSlip: 0.001, headingJump: 0.0005 },
   minPriorWeight: 0.0002,
 };
+
+/** Costs are sums of squared roll differences beyond `deadbandDeg`, in square degrees. */
+export const KNEE_MOTION_CHECK = {
+  // Older samples from two moving segments are too far apart in time to compare.
+  maxSampleAgeSec: 0.13,
+  minTiltDifferenceDeg: 15,
+  strapErrorsDeg: [-20, 0, 20],
+  deadbandDeg: 3,
+  minCostRatio: 2,
+  minCostDifference: 400,
+  minHyperextensionRatio: 3,
+  // Smaller errors are left to the Kalman filter.
+  minCorrectionDeg: 35,
+};
