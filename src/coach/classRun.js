@@ -70,6 +70,8 @@ export function createClassRun({ schedule, level }) {
       return classSec;
     },
 
+    getHeldPose: () => (hold ? currentStep().pose : null),
+
     /** The poses so far, with the one being held. */
     results: () => (hold ? [...done, hold.result(done.length)] : [...done]),
     practisedSec: () => practisedSec,

@@ -10,6 +10,7 @@ export function createMemoryBackend({ poses, classes }) {
   const accounts = new Map();
   const codes = new Map();
   const accessTokens = new Map();
+  const expiredAccessTokens = new Set();
   const refreshTokens = new Map();
   let count = 0;
 
@@ -30,9 +31,12 @@ export function createMemoryBackend({ poses, classes }) {
   const unauthorized = () => refuse(401, 'unauthorized', 'Please sign in again.');
 
   function accountOf(authorization = '') {
-    const signIn = accessTokens.get(authorization.replace('Bearer ', ''));
+    const accessToken = authorization.replace('Bearer ', '');
+    const signIn = accessTokens.get(accessToken);
     if (signIn?.account.isDeleted) refuse(401, 'accountDeleted', 'This account has been deleted.');
-    return signIn?.isLive ? signIn.account : unauthorized();
+    return signIn?.isLive && !expiredAccessTokens.has(accessToken)
+      ? signIn.account
+      : unauthorized();
   }
 
   const routes = {
@@ -94,7 +98,9 @@ export function createMemoryBackend({ poses, classes }) {
     },
     codeFor: (email) => codes.get(email).code,
     setSubscription: (email, subscription) => Object.assign(accounts.get(email), { subscription }),
-    expireAccessTokens: () => accessTokens.clear(),
+    expireAccessTokens() {
+      for (const accessToken of accessTokens.keys()) expiredAccessTokens.add(accessToken);
+    },
     endSignIns: () => refreshTokens.forEach((signIn) => (signIn.isLive = false)),
   };
 }

@@ -3,7 +3,6 @@ import { SLOTS } from '../../schema/slots.js';
 import { createHeadingSearch } from './headingSearch.js';
 import { getBodyRegion } from './mounting.js';
 import { filterSegments } from './segments.js';
-import { HEADING_SEARCH } from './tuning.js';
 
 const isArm = (slot) => getBodyRegion(slot) === 'arm';
 
@@ -38,10 +37,10 @@ export function createHeadingRecovery(slots, estimator) {
     );
     if (!search.update(segments)) return false;
 
-    const headingDeg = search.getConfidentHeadingDeg();
-    if (headingDeg !== null) {
-      estimator.addOffsets(slot, { headingDeg });
-      if (headingDeg !== 0) estimator.addHeadingUncertainty(slot, HEADING_SEARCH.recoveredSdDeg);
+    const result = search.getConfidentResult();
+    if (result) {
+      estimator.addOffsets(slot, { headingDeg: result.headingDeg });
+      estimator.addHeadingUncertainty(slot, result.sdDeg);
       searches.delete(slot);
     }
     return true;

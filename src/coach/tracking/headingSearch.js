@@ -44,6 +44,7 @@ export function createHeadingSearch(slot, previousSegments) {
     weight: 1 / HYPOTHESIS_COUNT + (index === 0 ? SEARCH.unchangedHeadingWeight : 0),
   }));
   let isFirstUpdate = true;
+  let wasPostureUnchanged = false;
 
   function updateWeights(getLikelihood) {
     const totalWeight = sumWeights(hypotheses);
@@ -69,6 +70,7 @@ export function createHeadingSearch(slot, previousSegments) {
     if (restoringDeg === null && constraints.length === 0 && joints.length === 0) return false;
 
     if (restoringDeg !== null) {
+      wasPostureUnchanged = true;
       updateWeights(({ headingDeg }) => getUnchangedPostureLikelihood(headingDeg - restoringDeg));
     }
     updateWeights((hypothesis) => {
@@ -78,16 +80,21 @@ export function createHeadingSearch(slot, previousSegments) {
     return true;
   }
 
-  /** The most likely heading offset, or null while its confidence is below `minConfidence`. */
-  function getConfidentHeadingDeg() {
+  /** The most likely `{ headingDeg, sdDeg }`, or null while its confidence is below `minConfidence`. */
+  function getConfidentResult() {
     const { headingToleranceDeg } = REGION_PRIORS[getBodyRegion(slot)];
     const best = findMostLikely(hypotheses);
     const neighbours = hypotheses.filter(
       ({ headingDeg }) => Math.abs(wrapDeg(headingDeg - best.headingDeg)) <= headingToleranceDeg,
     );
     const confidence = sumWeights(neighbours) / sumWeights(hypotheses);
-    return confidence >= SEARCH.minConfidence ? best.headingDeg : null;
+    if (confidence < SEARCH.minConfidence) return null;
+    const sdsDeg = wasPostureUnchanged ? SEARCH.samePostureSdDeg : SEARCH.newPostureSdDeg;
+    return {
+      headingDeg: best.headingDeg,
+      sdDeg: best.headingDeg === 0 ? sdsDeg.sameHeading : sdsDeg.newHeading,
+    };
   }
 
-  return { update, getConfidentHeadingDeg };
+  return { update, getConfidentResult };
 }

@@ -1,4 +1,4 @@
-// Detects a thigh or shin sensor worn on the front of the leg, from knee bends with no pause in them.
+// Detects a thigh sensor, or both leg sensors, worn on the front, from knee bends without a pause.
 // Both segments share the knee's axis, so their roll angles match when both strap angles are correct.
 // Roll depends only on gravity, which makes it more reliable during movement than the joint limits.
 import { getPitchDeg, getRollDeg, getTiltDeg, wrapDeg } from '../rotation.js';
@@ -23,11 +23,13 @@ function getHyperextensionDeg(rawOrientations, strapsDeg) {
 function createPlacement(strapsDeg) {
   const gridSize = CHECK.strapErrorsDeg.length;
   const costs = new Array(gridSize ** 2).fill(0);
+  const priorCost =
+    CHECK.costPerMisplacement * strapsDeg.filter((strapDeg) => strapDeg !== 0).length;
   const backStrapsDeg = strapsDeg.map((strapDeg) => -strapDeg);
   const hyperextensionSumDeg = { front: 0, back: 0 };
   return {
     strapsDeg,
-    getCost: () => Math.min(...costs),
+    getCost: () => priorCost + Math.min(...costs),
 
     /** The back of the leg has the same roll cost as the front, but reverses the flexion's sign. */
     isBackMoreLikely: () =>
@@ -56,21 +58,32 @@ export function createKneeMotionCheck(side, estimator) {
   const placements = [
     createPlacement([0, 0]),
     createPlacement([frontDeg, 0]),
-    createPlacement([0, frontDeg]),
     createPlacement([frontDeg, frontDeg]),
   ];
-  let estimateCost = 0;
+  // Each is applied at most once, so a later correction by the placement monitor takes precedence.
+  const appliedPlacements = new Set();
 
   const getEstimatedStrapDeg = (slot) => estimator.getOffsets(slot).strapDeg;
 
+  function findEstimatedPlacement() {
+    const getDistanceDeg = ({ strapsDeg }) =>
+      Math.hypot(
+        ...slots.map((slot, index) => wrapDeg(strapsDeg[index] - getEstimatedStrapDeg(slot))),
+      );
+    return placements.reduce((nearest, placement) =>
+      getDistanceDeg(placement) < getDistanceDeg(nearest) ? placement : nearest,
+    );
+  }
+
   function applyPlacement(placement) {
+    if (appliedPlacements.has(placement)) return;
+    appliedPlacements.add(placement);
     slots.forEach((slot, index) => {
-      const offsetDeg = placement.strapsDeg[index] - getEstimatedStrapDeg(slot);
+      const offsetDeg = wrapDeg(placement.strapsDeg[index] - getEstimatedStrapDeg(slot));
       if (Math.abs(offsetDeg) < CHECK.minCorrectionDeg) return;
       estimator.addOffsets(slot, { headingDeg: -offsetDeg, strapDeg: offsetDeg });
       estimator.addStrapUncertainty(slot);
     });
-    estimateCost = placement.getCost();
   }
 
   return {
@@ -81,17 +94,10 @@ export function createKneeMotionCheck(side, estimator) {
       // A straight knee reveals only the difference between the two strap angles.
       if (Math.abs(getTiltDeg(thigh) - getTiltDeg(shin)) < CHECK.minTiltDifferenceDeg) return;
 
-      const [thighStrapDeg, shinStrapDeg] = slots.map(getEstimatedStrapDeg);
-      estimateCost += getRollCost(
-        getCorrectedRollDeg(thigh, thighStrapDeg),
-        getCorrectedRollDeg(shin, shinStrapDeg),
-      );
       for (const placement of placements) placement.addSample([thigh, shin]);
-
-      const [best, secondBest] = placements.sort((a, b) => a.getCost() - b.getCost());
-      const alternativeCost = Math.min(estimateCost, secondBest.getCost());
-      const isDecisive =
-        alternativeCost > CHECK.minCostRatio * best.getCost() + CHECK.minCostDifference;
+      const [best] = placements.sort((a, b) => a.getCost() - b.getCost());
+      const estimatedCost = findEstimatedPlacement().getCost();
+      const isDecisive = estimatedCost > CHECK.minCostRatio * best.getCost();
       if (isDecisive && !best.isBackMoreLikely()) applyPlacement(best);
     },
   };

@@ -70,7 +70,7 @@ export const JOINT_LIMITS = {
   knee: { softLimitDeg: 25, hardLimitDeg: 55 },
   elbow: { softLimitDeg: 40, hardLimitDeg: 70 },
   spine: { softLimitDeg: 60, hardLimitDeg: 78 },
-  hip: { softLimitDeg: 58, hardLimitDeg: 80 },
+  hip: { softLimitDeg: 50, hardLimitDeg: 80 },
   // A hip's twist range grows with flexion, and a spine's bend range exceeds its twist range.
   hipTwistPerFlexion: 2,
   spineExtraBendDeg: 35,
@@ -97,7 +97,9 @@ export const HEADING_SEARCH = {
   unchangedHeadingWeight: 1,
   unchangedPostureWeight: 4,
   maxUnchangedPostureDeg: 8,
-  recoveredSdDeg: 5,
+  // Uncertainty added to a recovered heading.
+  samePostureSdDeg: { sameHeading: 0, newHeading: 5 },
+  newPostureSdDeg: { sameHeading: 10, newHeading: 15 },
 };
 
 export const PLACEMENT = {
@@ -124,8 +126,8 @@ export const KNEE_MOTION_CHECK = {
   minTiltDifferenceDeg: 15,
   strapErrorsDeg: [-20, 0, 20],
   deadbandDeg: 3,
-  minCostRatio: 2,
-  minCostDifference: 400,
+  minCostRatio: 2.5,
+  costPerMisplacement: 200,
   minHyperextensionRatio: 3,
   // Smaller errors are left to the Kalman filter.
   minCorrectionDeg: 35,

@@ -15,12 +15,13 @@ function nameSensors(slots) {
 
 export default function PlayerBanners({ practice }) {
   const isUnprotected = useIsPracticeUnprotected();
-  const { lost, misplaced, low, isRadioOff, isVideoUnavailable } = usePracticeState(
+  const { lost, misplaced, low, isTrunkSwapped, isRadioOff, isVideoUnavailable } = usePracticeState(
     practice,
     (state) => ({
       lost: nameSensors(state.view.sensors.lostSlots),
       misplaced: nameSensors(state.view.sensors.slotsToCheck),
       low: nameSensors(state.view.sensors.lowBatterySlots),
+      isTrunkSwapped: state.view.sensors.isTrunkSwapped,
       isRadioOff: state.view.sensors.isRadioOff,
       isVideoUnavailable: state.isVideoUnavailable,
     }),
@@ -34,6 +35,10 @@ export default function PlayerBanners({ practice }) {
     [
       'hand-left-outline',
       misplaced && `${misplaced} may have slipped — pause, check and recalibrate`,
+    ],
+    [
+      'swap-vertical-outline',
+      isTrunkSwapped && 'Chest and pelvis sensors may be swapped — pause, swap and recalibrate',
     ],
     ['battery-dead-outline', low && `${low} low on battery — charge after class`],
     [

@@ -10,12 +10,18 @@ import SlotFigure from './SlotFigure';
 
 function wordsFor({ stage, askedSlot, isTakingLong, pairedSlots }) {
   if (stage === 'wiggling') {
-    return [wigglePrompt(askedSlot), 'Turn it quickly back and forth. Leave any others still.'];
+    return [
+      wigglePrompt(askedSlot),
+      'Turn it quickly back and forth, then mark it so that you know which is which.',
+    ];
   }
   if (stage === 'connecting') return ['Connecting', 'Keep your sensors close to the phone.'];
   if (!isTakingLong) {
-    const which = pairedSlots.length > 0 ? 'new sensors' : 'sensors';
-    return [`Switch your ${which} on`, 'Keep them close to the phone, and they’ll appear here.'];
+    const sensorNoun = pairedSlots.length > 0 ? 'new sensors' : 'sensors';
+    return [
+      `Switch your ${sensorNoun} on`,
+      'Keep them close to the phone, and they’ll appear here.',
+    ];
   }
   return [
     'Still looking',

@@ -4,7 +4,7 @@ import colors from '@/constants/colors';
 import { SLOTS } from '@/schema/slots';
 import common from '@/styles/common.styles';
 import styles from '@/styles/sensors.styles';
-import PlacementFigure, { MARK_LOOKS } from './PlacementFigure';
+import PlacementFigure, { MARKER_STYLES } from './PlacementFigure';
 import { WORN_ON, slotTitle } from './sensorWords';
 
 const VIEWS = { front: 'Front', back: 'Back' };
@@ -15,7 +15,10 @@ export default function PlacementDiagram({ slots, pairedSlots = [] }) {
   const marks = Object.fromEntries(
     shown.map((slot, index) => [
       slot,
-      { label: String(index + 1), ...MARK_LOOKS[pairedSlots.includes(slot) ? 'paired' : 'plain'] },
+      {
+        label: String(index + 1),
+        ...MARKER_STYLES[pairedSlots.includes(slot) ? 'paired' : 'plain'],
+      },
     ]),
   );
   return (
@@ -36,7 +39,10 @@ export default function PlacementDiagram({ slots, pairedSlots = [] }) {
             style={[
               common.centred,
               styles.number,
-              { backgroundColor: marks[slot].ground, borderColor: colors[marks[slot].color] },
+              {
+                backgroundColor: marks[slot].backgroundColor,
+                borderColor: colors[marks[slot].color],
+              },
             ]}
           >
             <Text variant="badge" color={marks[slot].color}>

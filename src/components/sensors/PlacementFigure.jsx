@@ -6,23 +6,32 @@ import colors from '@/constants/colors';
 // In the drawing's centimetres.
 const MARKER = { radius: 8, edge: 1.2, fontSize: 10.5, baseline: 3.7, centredWithin: 2 };
 
-export const MARK_LOOKS = {
-  plain: { ground: colors.page, color: 'ink' },
-  paired: { ground: colors.aligned, color: 'onAccent' },
+export const MARKER_STYLES = {
+  plain: { backgroundColor: colors.page, color: 'ink' },
+  paired: { backgroundColor: colors.aligned, color: 'onAccent' },
 };
 
-const drawings = {};
-const drawingFrom = (seenFrom) => (drawings[seenFrom] ??= drawPlacement(seenFrom));
+const drawingCache = {};
+
+function getDrawing(view) {
+  drawingCache[view] ??= drawPlacement(view);
+  return drawingCache[view];
+}
 
 /** A limb's sensor faces away from the body, which its arrow shows. */
-function Marker({ x, y, label, ground, color, scale = 1 }) {
+function Marker({ x, y, label, backgroundColor, color, scale = 1 }) {
   const outward = Math.abs(x) > MARKER.centredWithin ? Math.sign(x) : 0;
   return (
     <G transform={`translate(${x} ${y}) scale(${scale})`}>
       {outward !== 0 && (
         <Path d={`M${10 * outward} -3.5v7l${4.5 * outward} -3.5Z`} fill={colors.ink} />
       )}
-      <Circle r={MARKER.radius} fill={ground} stroke={colors[color]} strokeWidth={MARKER.edge} />
+      <Circle
+        r={MARKER.radius}
+        fill={backgroundColor}
+        stroke={colors[color]}
+        strokeWidth={MARKER.edge}
+      />
       <SvgText
         y={MARKER.baseline}
         fill={colors[color]}
@@ -37,9 +46,9 @@ function Marker({ x, y, label, ground, color, scale = 1 }) {
   );
 }
 
-/** The body from the 'front' or the 'back'. `marks` gives each shown slot's look and label. */
+/** The body from the 'front' or the 'back'. `marks` gives each shown slot's style and label. */
 export default function PlacementFigure({ seenFrom, marks, style }) {
-  const { viewBox, shapes, markers } = drawingFrom(seenFrom);
+  const { viewBox, shapes, markers } = getDrawing(seenFrom);
   return (
     <View style={style} aria-hidden>
       <Svg viewBox={viewBox} width="100%" height="100%" style={StyleSheet.absoluteFill}>

@@ -8,7 +8,7 @@ import { useAccount } from '../useAccount';
 export function useSystemSettings(problem) {
   const { kit } = useAccount();
   const { mutate, reset, isSuccess, isError, variables } = useMutation({
-    mutationFn: async (opened) => OPEN_SETTINGS[opened](),
+    mutationFn: async (radioState) => OPEN_SETTINGS[radioState](),
   });
 
   // Only after a visit: Android's permission dialog also counts as leaving the app, and trying

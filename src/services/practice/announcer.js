@@ -1,4 +1,5 @@
 // Says a class aloud, so that it can be taken with eyes shut.
+import { TRUNK_SLOTS } from '../../coach/trunkSwap.js';
 import { SLOT_NAMES } from '../../schema/slots.js';
 import { listInWords } from '../../utils/format.js';
 
@@ -55,7 +56,7 @@ export function createAnnouncer({ voice, haptics, settings }) {
       if (!hasVideo) narration[event.kind]?.(event);
     },
 
-    mentionSensors({ lostSlots, slotsToCheck, lowBatterySlots }, nowMs) {
+    mentionSensors({ lostSlots, slotsToCheck, lowBatterySlots, isTrunkSwapped }, nowMs) {
       for (const slot of lostSinceMs.keys())
         if (!lostSlots.includes(slot)) lostSinceMs.delete(slot);
       for (const slot of lostSlots) if (!lostSinceMs.has(slot)) lostSinceMs.set(slot, nowMs);
@@ -67,6 +68,13 @@ export function createAnnouncer({ voice, haptics, settings }) {
       );
       mentionOnce('battery', lowBatterySlots, (sensors) => `Charge your ${sensors} after class.`);
       mentionOnce('check', slotsToCheck, (sensors) => `When you can, check your ${sensors}.`);
+      if (isTrunkSwapped) {
+        mentionOnce(
+          'swap',
+          TRUNK_SLOTS,
+          (sensors) => `Your ${sensors} may be swapped. Pause to check them.`,
+        );
+      }
     },
   };
 }

@@ -42,7 +42,7 @@ export function createLesson({
   function tick() {
     const nowMs = performance.now();
     const classSec = clock.nowSec();
-    const body = sensing.bodyAt(nowMs);
+    const body = sensing.measureBody(nowMs, run.getHeldPose());
     const frame = run.advance(classSec, body, { canSpeak: announcer.isFree() });
     const { events, step, phase, progress, secondsLeft, form } = frame;
     for (const event of events) announcer.announce(event, { hasVideo: clock !== timerClock });

@@ -18,7 +18,7 @@ export function createLinks(sensors) {
   const samples = createSignal();
   const heardMs = new Map();
   let watchdog = null;
-  let checkedMs = 0;
+  let lastCheckMs = 0;
 
   const update = (id, change) => store.setState((all) => ({ [id]: { ...all[id], ...change } }));
 
@@ -35,9 +35,9 @@ export function createLinks(sensors) {
 
   function checkSilence() {
     const nowMs = performance.now();
-    // While the app was suspended, it was the one not listening.
-    if (nowMs - checkedMs >= WATCH.lostMs) heardMs.clear();
-    checkedMs = nowMs;
+    // A gap between checks means that the app was suspended, so the sample timeouts restart.
+    if (nowMs - lastCheckMs >= WATCH.lostMs) heardMs.clear();
+    lastCheckMs = nowMs;
     for (const id of Object.keys(store.getState())) {
       if (!sensors.isConnected(id) || !heardMs.has(id)) heardMs.set(id, nowMs);
       const silentMs = nowMs - heardMs.get(id);
