@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { join } from 'node:path';
+import { publishClass } from '../server/publishing/publishClass.js';
 import { startServer } from '../server/start.js';
 import { createCaller } from '../test/support/testServer.js';
 import { seedDemoAccount } from './demoAccount.js';
@@ -31,6 +33,7 @@ export async function startStack({ port, web, env: givenEnv }) {
   );
 
   const server = await startServer(env);
+  await publishClass(join(import.meta.dirname, 'exampleClass'), env);
   await seedDemoAccount(createCaller(server.url, mail));
   const gateway = await startGateway({
     port,

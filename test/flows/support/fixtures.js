@@ -14,6 +14,7 @@ export const test = base.extend({
       (message) =>
         message.type() === 'error' && !EXPECTED.test(message.text()) && errors.push(message.text()),
     );
+    await page.clock.install();
     await provide(await createUser(page, process.env.PLUMBLINE_URL));
     expect(errors).toEqual([]);
   },

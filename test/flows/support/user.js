@@ -2,88 +2,107 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { recordSpeech } from './recordSpeech.js';
 
-// The app and its sheets, without the dev panel.
-const APP = 'body > div';
+// Matches the app and its modals, but not the dev panel.
+const APP_SELECTOR = 'body > div';
+const CLOCK_STEP_SEC = 0.5;
 
-/** A person with the app open in `page`. Time flows by itself, and `wait` hurries it. */
+/** A page object for one user. `advanceClock` and `waitUntilVisible` need `page.clock.install()`. */
 export async function createUser(page, url, email = `${randomUUID().slice(0, 8)}@example.com`) {
-  const app = page.locator(APP);
-  // As a proxy would report it, so that users don't share the server's sign-in limits.
+  const app = page.locator(APP_SELECTOR);
+  // A distinct client IP keeps tests from sharing the server's sign-in rate limits.
   await page
     .context()
     .setExtraHTTPHeaders({ 'x-forwarded-for': `10.${randomInt(256)}.${randomInt(256)}.1` });
-  await page.clock.install();
   await page.addInitScript(recordSpeech);
 
   const user = {
     page,
     email,
-    role: (role, name) => app.getByRole(role, { name, exact: typeof name === 'string' }),
-    text: (text) =>
+    getByRole: (role, name) => app.getByRole(role, { name, exact: typeof name === 'string' }),
+    getByText: (text) =>
       app.getByText(text).filter({ visible: true }).and(app.locator(':not([aria-hidden=true] *)')),
-    tagged: (testId) => app.getByTestId(testId).filter({ visible: true }),
-    tap: (name, role = 'button') => user.role(role, name).last().click(),
-    type: (label, text) => user.role('textbox', label).fill(text),
+    getByTestId: (testId) => app.getByTestId(testId).filter({ visible: true }),
+    tap: (name, role = 'button') => user.getByRole(role, name).last().click(),
+    fillField: (label, text) => user.getByRole('textbox', label).fill(text),
     openTab: (name) => user.tap(new RegExp(name), 'tab'),
-    open: (path = '/') => page.goto(url + path),
+    openPath: (path = '/') => page.goto(url + path),
 
-    wait: (seconds) => page.clock.runFor(seconds * 1000),
-    /** Hurries time on, half a second at once, until this shows. */
-    async waitFor(locator, limitSec = 120) {
-      for (let sec = 0; sec < limitSec && !(await locator.first().isVisible()); sec += 0.5)
-        await user.wait(0.5);
+    advanceClock: (seconds) => page.clock.runFor(seconds * 1000),
+
+    /** Advances the clock until `locator` is visible, for at most `timeoutSec` of app time. */
+    async waitUntilVisible(locator, timeoutSec = 120) {
+      for (let elapsedSec = 0; elapsedSec < timeoutSec; elapsedSec += CLOCK_STEP_SEC) {
+        if (await locator.first().isVisible()) return;
+        await user.advanceClock(CLOCK_STEP_SEC);
+      }
       await expect(locator.first()).toBeVisible();
     },
-    heard: () => page.evaluate(() => globalThis.spoken.map(({ text }) => text)),
+
+    getSpokenLines: () => page.evaluate(() => globalThis.spoken.map(({ text }) => text)),
 
     async readCode() {
-      const reply = await page.request.get(`${url}/dev/mail`, { params: { to: email } });
-      return (await reply.json()).mail.code;
+      const response = await page.request.get(`${url}/dev/mail`, { params: { to: email } });
+      return (await response.json()).mail.code;
     },
 
-    /** Up to the accepted code. */
+    /** Ends when the code has been entered. */
     async signIn() {
-      if (!page.url().startsWith(url)) await user.open();
-      await user.type('E-mail address', email);
+      if (!page.url().startsWith(url)) await user.openPath();
+      await user.fillField('E-mail address', email);
       await user.tap('Send me a code');
-      await expect(user.role('textbox', 'Sign-in code')).toBeVisible();
-      await user.type('Sign-in code', await user.readCode());
+      await expect(user.getByRole('textbox', 'Sign-in code')).toBeVisible();
+      await user.fillField('Sign-in code', await user.readCode());
     },
 
-    /** A new account, as far as the Classes tab. */
-    async join(name = 'Tester') {
+    /** Creates an account, skips pairing, and ends on the Classes tab. */
+    async signUp(displayName = 'Tester') {
       await user.signIn();
-      await user.type('Your name', name);
+      await user.fillField('Your name', displayName);
       await user.tap('Skip');
-      await expect(user.role('radiogroup', 'Length')).toBeVisible();
+      await expect(user.getByRole('radiogroup', 'Length')).toBeVisible();
     },
 
-    /** Sets the simulated practitioner's `manner`, `wornCount` or `switchedOff`. */
-    steer: (choices) =>
-      page.evaluate((change) => globalThis.plumbline.studio.store.setState(change), choices),
+    /** Sets the simulation's `manner`, `wornCount` or `switchedOff`. */
+    configureSimulation: (settings) =>
+      page.evaluate((change) => globalThis.plumbline.studio.store.setState(change), settings),
 
-    /** Wears sensors that were paired on an earlier day. */
-    async wearSensors(wornCount) {
-      await user.steer({ wornCount });
+    /** Pairs sensors without going through the pairing screen. */
+    async pairSensors(wornCount) {
+      await user.configureSimulation({ wornCount });
       await page.evaluate(() => {
         const { studio, services } = globalThis.plumbline;
         return studio.pairWith(services.auth.store.getState().account.kit);
       });
     },
 
-    /** Calls one of the account's services, to arrange what a test starts from. */
-    arrange: (part, method, ...values) =>
+    /** Calls a method of one of the account's services, for test setup. */
+    callService: (serviceName, methodName, ...args) =>
       page.evaluate(
-        ([part, method, values]) =>
-          globalThis.plumbline.services.auth.store.getState().account[part][method](...values),
-        [part, method, values],
+        (call) => {
+          const { account } = globalThis.plumbline.services.auth.store.getState();
+          return account[call.serviceName][call.methodName](...call.args);
+        },
+        { serviceName, methodName, args },
       ),
 
-    /** Opens the dev panel for `use`, then closes it again. */
-    async withPanel(use) {
+    /** Saves a custom class. Each of `steps` is `[poseId, holdSec]`. */
+    createClass: (title, ...steps) =>
+      user.callService('classes', 'save', randomUUID(), {
+        title,
+        level: 'beginner',
+        steps: steps.map(([poseId, holdSec]) => ({ poseId, holdSec })),
+      }),
+
+    async startClass(title) {
+      await user.tap(new RegExp(`^${title}`));
+      await user.tap('Start');
+    },
+
+    /** Opens the dev panel, passes its locator to `callback`, then closes it. */
+    async withDevPanel(callback) {
       const panel = page.getByRole('complementary', { name: 'Dev panel' });
       await panel.locator('summary').click();
-      await use(panel);
+      await callback(panel);
       await panel.locator('summary').click();
     },
   };
