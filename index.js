@@ -9,8 +9,11 @@ import { nativeBillingBridge } from '@/services/platform/billingBridge';
 import { systemShareSheet } from '@/services/platform/shareSheet';
 import { secureTokenStore } from '@/services/platform/tokenStore';
 
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set. See docs/building.md.');
+
 const services = createServices({
-  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  apiUrl,
   createBleManager: () => new BleManager(),
   billing: createStoreBilling(nativeBillingBridge),
   tokenStore: secureTokenStore,

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -38,4 +39,31 @@ export async function runExpo(args, options) {
 export async function exportDevEntry() {
   await runExpo(['export', '--platform', 'web'], { cwd: DEV_ROOT });
   return join(DEV_ROOT, 'dist');
+}
+
+/** Exports the production entry for Android and iOS. Returns each platform's bundle path. */
+export async function exportProductionBundles() {
+  const outputDirectory = join(CACHE, 'production-export');
+  // Hermes bytecode is skipped, because its compiler has no Linux Arm build.
+  await runExpo(
+    [
+      'export',
+      '--platform',
+      'android',
+      '--platform',
+      'ios',
+      '--source-maps',
+      '--no-bytecode',
+      '--output-dir',
+      outputDirectory,
+    ],
+    { cwd: APP_ROOT, env: { EXPO_PUBLIC_API_URL: 'https://api.example.com' } },
+  );
+  const { fileMetadata } = JSON.parse(
+    await readFile(join(outputDirectory, 'metadata.json'), 'utf8'),
+  );
+  return {
+    android: join(outputDirectory, fileMetadata.android.bundle),
+    ios: join(outputDirectory, fileMetadata.ios.bundle),
+  };
 }

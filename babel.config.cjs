@@ -1,0 +1,2 @@
+// Metro defaults to this preset, but jest-expo's per-platform presets need it declared.
+module.exports = { presets: ['babel-preset-expo'] };
