@@ -92,7 +92,7 @@ export default [
     sanskritName: 'Adho Mukha Svanasana',
     instruction: 'From hands and knees, tuck your toes, and lift your hips up and back.',
     easierOption: 'Bend your knees, and let your heels lift.',
-    caution: 'Come down if you feel dizzy or your wrists hurt.',
+    caution: 'If you’re dizzy or your wrists hurt, rest and ignore my cues.',
     posture: {
       view: SIDE_ON,
       pelvis: { lean: 124 },

@@ -1,6 +1,6 @@
 import { armRaised, shoulderOver } from '../rules/arms.js';
 import { within } from '../rules/bands.js';
-import { kneeStraight, kneeTracking, legLifted } from '../rules/legs.js';
+import { kneeBentAtLeast, kneeStraight, kneeTracking, legLifted } from '../rules/legs.js';
 import {
   backLong,
   chestCentred,
@@ -57,7 +57,13 @@ export default [
       pelvis: { side: 1 },
       rightLeg: { lift: 28, out: 60, roll: 60, bend: 58, point: 30 },
     },
-    rules: [hipsLevel([-18, 10]), chestCentred(), chestUpright([-20, 14]), kneeStraight('left')],
+    rules: [
+      hipsLevel([-18, 10]),
+      chestCentred(),
+      chestUpright([-20, 14]),
+      kneeStraight('left'),
+      kneeBentAtLeast('right', 25),
+    ],
   },
   {
     family: 'warrior-3',
@@ -152,6 +158,7 @@ export default [
       shouldersLevel([-22, 18]),
       kneeStraight('left', 30),
       kneeTracking('left'),
+      kneeBentAtLeast('right', 50),
     ],
   },
   {
@@ -163,7 +170,7 @@ export default [
     instruction:
       'From a plank, roll onto your left hand and the edge of that foot. Reach your right arm up.',
     easierOption: 'Bring your left knee down to the mat.',
-    caution: 'Come down if your wrist or shoulder hurts.',
+    caution: 'If your wrist or shoulder hurts, rest and ignore my cues.',
     posture: {
       trunk: { side: 68 },
       leftLeg: { lift: -62, out: 90 },

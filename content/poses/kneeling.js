@@ -2,6 +2,7 @@ import { within } from '../rules/bands.js';
 import {
   hipOverKnee,
   hipsOverKnees,
+  kneeBentAtLeast,
   kneeOverAnkle,
   kneeStraight,
   kneeTracking,
@@ -46,6 +47,7 @@ export default [
       chestUpright([-34, 20]),
       chestCentred(),
       hipsLevel(within(14)),
+      kneeBentAtLeast('left', 55),
       kneeOverAnkle('left', 28),
       kneeTracking('left'),
     ],

@@ -1,14 +1,13 @@
 import { armLevel, armRaised } from '../rules/arms.js';
 import { around, within } from '../rules/bands.js';
 import { hipsSquare, kneeBent, kneeOverAnkle, kneeStraight, kneeTracking } from '../rules/legs.js';
-import { both } from '../rules/sides.js';
 import {
   chestCentred,
+  chestFacingSideways,
   chestInLine,
   chestOpen,
   chestUpright,
   hipsLevel,
-  shouldersStacked,
 } from '../rules/trunk.js';
 import { OVERHEAD_ARM, SIDE_ON } from '../shapes.js';
 
@@ -83,13 +82,7 @@ export default [
       arms: { lift: 91, out: 90 },
     },
     easier: SHORT_WIDE_LUNGE,
-    rules: [
-      chestCentred(),
-      chestUpright(within(15)),
-      kneeBent('left', around(70, 34)),
-      kneeTracking('left'),
-      ...both(armLevel),
-    ],
+    rules: [chestCentred(), chestUpright(within(15)), ...FRONT_KNEE, armLevel('right')],
   },
   {
     family: 'reverse-warrior',
@@ -136,7 +129,7 @@ export default [
       leftArm: { lift: 51, out: 121, roll: -58, bend: 90, point: -3 },
     },
     rules: [
-      shouldersStacked(64),
+      chestFacingSideways,
       chestOpen([-50, 18]),
       kneeBent('left', around(76, 36)),
       kneeOverAnkle('left'),
@@ -171,7 +164,7 @@ export default [
       leftArm: { lift: 4, out: 60, bend: 8 },
     },
     rules: [
-      shouldersStacked(55),
+      chestFacingSideways,
       chestOpen([-50, 18]),
       kneeStraight('right'),
       kneeTracking('left', within(22)),

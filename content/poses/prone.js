@@ -22,7 +22,7 @@ export default [
     sanskritName: 'Phalakasana',
     instruction: 'Hands under your shoulders, step your feet back into one long line.',
     easierOption: 'For less effort, lower your knees.',
-    caution: 'Rest if your wrists or lower back hurt.',
+    caution: 'If your wrists or lower back hurt, rest and ignore my cues.',
     posture: { view: SIDE_ON, trunk: { lean: 75 }, legs: { lift: -72 }, arms: SUPPORTING_ARM },
     easier: { trunk: { lean: 66 }, legs: { lift: -39, bend: 50, point: 62 } },
     rules: [bodyLine([53, 97]), backLong(29), hipsLevel(), shouldersOver('wrist')],
@@ -33,7 +33,7 @@ export default [
     sanskritName: 'Makara Adho Mukha Svanasana',
     instruction: 'Elbows under your shoulders, step your feet back into one long line.',
     easierOption: 'For less effort, lower your knees.',
-    caution: 'Rest if your lower back hurts.',
+    caution: 'If your lower back hurts, rest and ignore my cues.',
     posture: {
       view: SIDE_ON,
       trunk: { lean: 86 },

@@ -118,7 +118,7 @@ export default [
     sanskritName: 'Navasana',
     instruction: 'Sit and lean back a little. Lift your legs, and reach your arms forward.',
     easierOption: 'Bend your knees, and hold behind your thighs.',
-    caution: 'Put your feet down if your back strains.',
+    caution: 'If your back strains, lower your feet and ignore my cues.',
     posture: {
       view: SIDE_ON,
       pelvis: { lean: -42 },

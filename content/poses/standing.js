@@ -73,7 +73,7 @@ export default [
     sanskritName: 'Utkatasana',
     instruction: 'Feet hip-width apart. Bend your knees, sit back, and reach your arms up.',
     easierOption: 'For less effort, sit higher.',
-    caution: 'Come up if your knees hurt.',
+    caution: 'If your knees hurt, come up and ignore my cues.',
     posture: {
       view: SIDE_ON,
       pelvis: { lean: 36 },
@@ -118,7 +118,7 @@ export default [
     instruction:
       'Feet a little wider than your hips, toes out. Squat down, and bring your palms together.',
     easierOption: 'Stay higher, or sit on a low stool.',
-    caution: 'Leave this out if your knees hurt.',
+    caution: 'If your knees hurt, leave this out and ignore my cues.',
     posture: {
       pelvis: { lean: 12 },
       chest: { lean: 20 },

@@ -10,6 +10,12 @@ export const kneeBent = (side, band) => ({
   above: `Straighten your ${side} knee a little.`,
 });
 
+/** Sets only a minimum. The band's upper limit is beyond any measurable angle. */
+export const kneeBentAtLeast = (side, minDeg) => ({
+  ...kneeBent(side, [minDeg, 190]),
+  above: null,
+});
+
 // Where both sides move as one, the left is measured and the cue speaks of both.
 export const kneesBent = (band) => ({
   ...kneeBent('left', band),

@@ -44,6 +44,16 @@ export const chestInLine = (band) => ({
   above: 'Draw your shoulders back and open your chest.',
 });
 
+/** For deep side bends. Unlike a lean or a level, this angle does not depend on the bend's depth. */
+export const chestFacingSideways = {
+  angle: 'chestFacingDown',
+  band: [-25, 28],
+  label: 'Open chest',
+  aim: 'Keep your chest open, facing the side of your mat.',
+  below: 'Turn your chest away from the ceiling.',
+  above: 'Turn your chest away from the floor.',
+};
+
 export const chestSquare = (band) => ({
   angle: 'spineTwist',
   band,

@@ -1,8 +1,8 @@
 // Bodies that get one thing wrong, found by trying the movements that a person could make.
 import { measureAngle } from '../../src/coach/angles.js';
 import { buildSkeleton } from '../../src/coach/figure/skeleton.js';
+import { createInPoseCheck } from '../../src/coach/inPose.js';
 import { postureToBody } from '../../src/coach/posture.js';
-import { isInPose } from '../../src/coach/readings.js';
 import { wrapDeg } from '../../src/coach/rotation.js';
 import { LIMB_MOVEMENTS, TRUNK_MOVEMENTS, bendsBackwards, move } from './movements.js';
 
@@ -65,15 +65,14 @@ function awkwardnessIn(pose, brokenRule, reference) {
  */
 export function breakRule(pose, rule, direction, beyondDeg) {
   const reference = postureToBody(pose.posture);
+  const isInPose = createInPoseCheck(pose, reference);
   const awkwardness = awkwardnessIn(pose, rule, reference);
   const shortfallOf = (body) =>
     rule.toleranceDeg + beyondDeg - (direction === 'above' ? 1 : -1) * offTargetDeg(rule, body);
   const changesRule = ({ slots }) => slots.some((slot) => rule.requiredSlots.includes(slot));
   const attempt = (from, movement, deg) => {
     const body = move(from, movement, deg);
-    return bendsBackwards(body) || !isInPose(body, reference)
-      ? []
-      : { body, cost: awkwardness(body, deg) };
+    return bendsBackwards(body) || !isInPose(body) ? [] : { body, cost: awkwardness(body, deg) };
   };
 
   const faults = [...TRUNK_MOVEMENTS, ...LIMB_MOVEMENTS].filter(changesRule).flatMap((movement) =>

@@ -42,6 +42,7 @@ const KINDS = [
   { names: /Tilt/, measure: getTiltDeg },
   { names: /ForwardLean/, measure: getPitchDeg },
   { names: /SideLean/, measure: getSideLeanDeg },
+  { names: /FacingDown/, measure: (segment) => -asinDeg(getUpVector(segment)[0]) },
   { names: /Level/, measure: getRollDeg },
   { names: /leftKneeInward/, measure: (_thigh, shin) => getRollDeg(shin) },
   { names: /rightKneeInward/, measure: (_thigh, shin) => -getRollDeg(shin) },

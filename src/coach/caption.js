@@ -17,7 +17,7 @@ function isStillTrue(caption, form, classSec) {
 
 /** The caption after one of a class run's frames, given the one before it. */
 export function nextCaption(caption, { events, form }, classSec) {
-  const said = events.findLast(({ text }) => text);
+  const said = events.findLast(({ text, isForEarlierCue }) => text && !isForEarlierCue);
   if (!said) return caption && isStillTrue(caption, form, classSec) ? caption : null;
   const reading = form?.readings.find(({ rule }) => rule.id === said.ruleId);
   return { ...said, shownAtSec: classSec, sign: Math.sign(reading?.offDeg) };

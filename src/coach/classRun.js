@@ -70,7 +70,7 @@ export function createClassRun({ schedule, level }) {
       return classSec;
     },
 
-    getHeldPose: () => (hold ? currentStep().pose : null),
+    getHeldStep: () => (hold ? currentStep() : null),
 
     /** The poses so far, with the one being held. */
     results: () => (hold ? [...done, hold.result(done.length)] : [...done]),

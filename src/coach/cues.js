@@ -36,6 +36,12 @@ export function createCues({ rules, level, holdSec }) {
 
   const isUnanswered = (cue) => cue.correctedAtSec === null;
 
+  /** The uncorrected cues whose correction window is still open. */
+  const getOpenCues = (atSec) =>
+    given.filter((cue) => isUnanswered(cue) && toTenths(atSec - cue.atSec) <= CUE_TIMING.windowSec);
+
+  const isAligned = (cue) => cue.watch.standing === 'aligned';
+
   const wasJustCued = (watch, atSec) =>
     given.some(
       (cue) =>
@@ -61,22 +67,26 @@ export function createCues({ rules, level, holdSec }) {
 
     /** Marks the cues that have just been followed, and returns the "Good" that they earn. */
     takePraise(atSec) {
-      const followed = given.filter(
-        (cue) =>
-          isUnanswered(cue) &&
-          toTenths(atSec - cue.atSec) <= CUE_TIMING.windowSec &&
-          cue.watch.standing === 'aligned' &&
-          hasStood(cue.watch, CUE_TIMING.correctedSec, atSec),
+      const openCues = getOpenCues(atSec);
+      const correctedCues = openCues.filter(
+        (cue) => isAligned(cue) && hasStood(cue.watch, CUE_TIMING.correctedSec, atSec),
       );
-      for (const cue of followed) cue.correctedAtSec = atSec;
-      if (followed.length === 0) return null;
-      return { kind: 'good', text: 'Good', ruleId: followed.at(-1).watch.rule.id };
+      if (correctedCues.length === 0) return null;
+      for (const cue of correctedCues) cue.correctedAtSec = atSec;
+
+      const { rule } = correctedCues.at(-1).watch;
+      // Without the rule's label, "Good" would be taken to confirm the latest cue.
+      const isForEarlierCue = correctedCues.at(-1) !== openCues.at(-1);
+      const text = isForEarlierCue ? `Good: ${rule.label.toLowerCase()}.` : 'Good';
+      return { kind: 'good', text, ruleId: rule.id, isForEarlierCue };
     },
 
     /** Records and returns the cue to give now. Ask only when it can be given at once. */
     takeCue(atSec) {
       if (holdSec - atSec < CUE_TIMING.quietEndSec) return null;
       if (given.length > 0 && !hasLasted(intervalSec, given.at(-1).atSec, atSec)) return null;
+      // A correction in progress gets its "Good" before the next cue.
+      if (getOpenCues(atSec).some(isAligned)) return null;
       const [watch] = watches.filter((each) => isDue(each, atSec)).sort(mostUrgentFirst);
       if (!watch) return null;
       const text = wordingFor(watch.rule, watch.standing);

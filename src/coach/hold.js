@@ -1,6 +1,8 @@
+import { TRUNK_SLOTS } from '../schema/slots.js';
 import { CUE_TIMING, createCues, hasLasted } from './cues.js';
+import { createInPoseCheck } from './inPose.js';
 import { postureToBody } from './posture.js';
-import { isInPose, readRules } from './readings.js';
+import { readRules } from './readings.js';
 import { createHoldScore, momentScore } from './scoring.js';
 
 const KIND_WORD = { kind: 'rest', text: 'Take your time. Join in when you’re ready.' };
@@ -9,7 +11,7 @@ const MAX_GAP_SEC = 1;
 
 /** Coaches and scores one hold. Times are seconds from its start. */
 export function createHold({ pose, level, holdSec }) {
-  const referenceBody = postureToBody(pose.posture);
+  const isInPose = createInPoseCheck(pose, postureToBody(pose.posture));
   const score = createHoldScore(pose.rules);
   const cues = createCues({ rules: pose.rules, level, holdSec });
   let heldSec = 0;
@@ -25,9 +27,10 @@ export function createHold({ pose, level, holdSec }) {
   return {
     /** While `canSpeak` is false a cue waits, and is never given if the fault ends first. */
     advance(atSec, body, { canSpeak = true } = {}) {
-      const inPose = pose.rules.length === 0 || isInPose(body, referenceBody);
+      const inPose = pose.rules.length === 0 || isInPose(body);
       const readings = inPose ? readRules(pose.rules, body, level) : [];
-      if (inPose) lastInPoseSec = atSec;
+      const isTrunkMeasured = TRUNK_SLOTS.some((slot) => body[slot]);
+      if (inPose || !isTrunkMeasured) lastInPoseSec = atSec;
 
       if (atSec - heldSec > MAX_GAP_SEC) cues.observe(atSec, []);
       else score.add(readings, atSec - heldSec);

@@ -13,7 +13,7 @@ const TIMING = {
 export const speakingSec = (text) =>
   text.split(/\s+/).length / TIMING.wordsPerSec + TIMING.pauseAfterLineSec;
 
-function moveSec(fromPosition, toPosition) {
+export function getTransitionSec(fromPosition, toPosition) {
   if (fromPosition === toPosition) return TIMING.moveSec.samePosition;
   const standsAtOneEnd = fromPosition === 'standing' || toPosition === 'standing';
   return standsAtOneEnd ? TIMING.moveSec.toOrFromFloor : TIMING.moveSec.onFloor;
@@ -38,7 +38,7 @@ export function scheduleClass(steps, posesById) {
       Boolean,
     );
     const afterWayInSec = Math.max(
-      moveSec(position, pose.position),
+      getTransitionSec(position, pose.position),
       totalSpeakingSec(advice) + TIMING.settleSec,
     );
     const holdStartSec = holdAtSec ?? startSec + Math.ceil(totalSpeakingSec(wayIn) + afterWayInSec);

@@ -1,46 +1,73 @@
 // Detects chest and pelvis sensors worn in each other's positions. They face opposite ways, so a swap
 // reverses every measured lean and every cue. The result only suspends measurement; it changes no angle.
+import { TRUNK_SLOTS } from '../schema/slots.js';
 import { postureToBody } from './posture.js';
-import { asinDeg, getUpVector } from './rotation.js';
+import { degreesBetween, getUpVector } from './rotation.js';
 
-export const TRUNK_SLOTS = ['chest', 'pelvis'];
-
-const MIN_REFERENCE_LEAN_DEG = 20;
-const MIN_MEASURED_LEAN_DEG = 12;
+// A placement is supported when its error is this much smaller than the other placement's.
+const MIN_ERROR_DIFFERENCE_DEG = 35;
+const MAX_ERROR_RATIO = 0.35;
 const MIN_EVIDENCE_SEC = 1;
 
-/** 1 if both trunk segments face down by at least `minLeanDeg`, -1 if both face up, otherwise 0. */
-function getFacingSign(body, minLeanDeg) {
-  if (!TRUNK_SLOTS.every((slot) => body[slot])) return 0;
-  const leansDeg = TRUNK_SLOTS.map((slot) => -asinDeg(getUpVector(body[slot].segmentToWorld)[0]));
-  if (leansDeg.every((leanDeg) => leanDeg >= minLeanDeg)) return 1;
-  if (leansDeg.every((leanDeg) => leanDeg <= -minLeanDeg)) return -1;
-  return 0;
+const getTrunkUpVectors = (body) =>
+  TRUNK_SLOTS.map((slot) => getUpVector(body[slot].segmentToWorld));
+
+function swapSensors([chest, pelvis]) {
+  return [pelvis, chest].map(([x, y, z]) => [-x, -y, z]);
 }
 
-function getExpectedSign(pose) {
+const mirrorSides = (upVectors) => upVectors.map(([x, y, z]) => [x, -y, z]);
+
+function getErrorDeg(upVectors, expectedUpVectors) {
+  return (
+    degreesBetween(upVectors[0], expectedUpVectors[0]) +
+    degreesBetween(upVectors[1], expectedUpVectors[1])
+  );
+}
+
+function isMuchSmaller(errorDeg, otherErrorDeg) {
+  return (
+    otherErrorDeg - errorDeg >= MIN_ERROR_DIFFERENCE_DEG &&
+    errorDeg <= MAX_ERROR_RATIO * otherErrorDeg
+  );
+}
+
+/** Returns 'correct', 'swapped' or 'unknown'. */
+function classifyPlacement(body, expectedUpVectors) {
+  if (!expectedUpVectors || !TRUNK_SLOTS.every((slot) => body[slot])) return 'unknown';
+  const upVectors = getTrunkUpVectors(body);
+  const correctErrorDeg = getErrorDeg(upVectors, expectedUpVectors);
+  const swappedErrorDeg = getErrorDeg(swapSensors(upVectors), expectedUpVectors);
+  if (isMuchSmaller(correctErrorDeg, swappedErrorDeg)) return 'correct';
+  // Doing a one-sided pose on the other side also reverses the sideways lean.
+  const otherSideErrorDeg = getErrorDeg(mirrorSides(upVectors), expectedUpVectors);
+  if (isMuchSmaller(swappedErrorDeg, Math.min(correctErrorDeg, otherSideErrorDeg)))
+    return 'swapped';
+  return 'unknown';
+}
+
+function getExpectedUpVectors(pose) {
   // A seated beginner can lean either way.
-  if (pose.position === 'seated') return 0;
-  return getFacingSign(postureToBody(pose.posture), MIN_REFERENCE_LEAN_DEG);
+  if (!pose || pose.position === 'seated') return null;
+  return getTrunkUpVectors(postureToBody(pose.posture));
 }
 
 /** Create one per calibration. Once one pose confirms the placement, no later pose reports a swap. */
 export function createTrunkSwapDetector() {
-  let status = 'unknown';
-  let current = { pose: null, expectedSign: 0 };
-  let evidence = { agreement: 0, sinceSec: 0 };
+  let placement = 'unknown';
+  let current = { pose: null, expectedUpVectors: null };
+  let evidence = { placement: 'unknown', sinceSec: 0 };
 
   return {
     /** `pose` is the pose being held, or null during a lead-in. */
     update(pose, body, nowSec) {
-      if (status === 'confirmed') return;
-      if (pose !== current.pose) current = { pose, expectedSign: pose ? getExpectedSign(pose) : 0 };
-      const agreement = current.expectedSign * getFacingSign(body, MIN_MEASURED_LEAN_DEG);
-      if (agreement !== evidence.agreement) evidence = { agreement, sinceSec: nowSec };
-      if (agreement !== 0 && nowSec - evidence.sinceSec >= MIN_EVIDENCE_SEC) {
-        status = agreement > 0 ? 'confirmed' : 'swapped';
-      }
+      if (placement === 'correct') return;
+      if (pose !== current.pose) current = { pose, expectedUpVectors: getExpectedUpVectors(pose) };
+      const observed = classifyPlacement(body, current.expectedUpVectors);
+      if (observed !== evidence.placement) evidence = { placement: observed, sinceSec: nowSec };
+      if (observed !== 'unknown' && nowSec - evidence.sinceSec >= MIN_EVIDENCE_SEC)
+        placement = observed;
     },
-    isSwapped: () => status === 'swapped',
+    isSwapped: () => placement === 'swapped',
   };
 }

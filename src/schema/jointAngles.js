@@ -15,6 +15,7 @@ export const ANGLE_SLOTS = Object.fromEntries([
   ['hipSquare', ['pelvis', 'leftThigh', 'rightThigh']],
   ['hipLevel', ['pelvis']],
   ['shoulderLevel', ['chest']],
+  ['chestFacingDown', ['chest']],
   ...['chest', 'pelvis'].flatMap((slot) => [
     [`${slot}ForwardLean`, [slot]],
     [`${slot}SideLean`, [slot]],

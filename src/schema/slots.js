@@ -14,6 +14,8 @@ export const SLOT_NAMES = {
 
 export const SLOTS = Object.keys(SLOT_NAMES);
 
+export const TRUNK_SLOTS = ['chest', 'pelvis'];
+
 export const SIDES = ['left', 'right'];
 
 /** Builds { [slot]: getValue(slot) }. */

@@ -9,6 +9,7 @@ import { sessionScore } from '../../src/coach/scoring.js';
 
 const leanRule = (slot, more) => ({
   id: slot,
+  label: `Upright ${slot}`,
   jointAngle: `${slot}ForwardLean`,
   targetDeg: 0,
   toleranceDeg: 10,
@@ -115,6 +116,25 @@ describe('cues', () => {
       1.5,
       'chest back',
     ]);
+  });
+
+  test('a correction in progress gets its "Good" before the next cue', () => {
+    const { said } = hold((sec) => ({ chest: 20, pelvis: sec < 6 ? 30 : 0 }), { holdSec: 10 });
+    assert.deepEqual(said, [
+      [1.5, 'pelvis back'],
+      [7, 'Good'],
+      [7.05, 'chest back'],
+    ]);
+  });
+
+  test('"Good" names its rule when a later cue is still uncorrected', () => {
+    const { said } = hold((sec) => ({ chest: 20, pelvis: sec < 8 ? 30 : 0 }), { holdSec: 10 });
+    assert.deepEqual(said.at(-1), [9, 'Good: upright pelvis.']);
+  });
+
+  test('a chest dropout during a rest causes no cue', () => {
+    const { cues } = hold((sec) => (sec < 2 ? { chest: 80, pelvis: 40 } : { pelvis: 40 }));
+    assert.deepEqual(cues, []);
   });
 
   test('no cue starts in the last 2 s', () => {

@@ -52,3 +52,10 @@ for (const [seed, pose] of poses.filter(({ rules }) => rules.length > 0).entries
     });
   });
 }
+
+test('standing upright is not scored in any prone pose', () => {
+  const subject = createTrackedSubject(1, { slots: ['chest', 'pelvis'], rateHz: 4 });
+  for (const pose of poses.filter(({ category }) => category === 'prone')) {
+    assert.equal(runHold(subject, pose, SHORT_HOLD_SEC).score, null, pose.id);
+  }
+});

@@ -28,6 +28,7 @@ function landmarks(skeleton, side) {
     chestAhead: vec3.dot(axis(chest, Z), aheadOf(chest)),
     chestToSide: outward * vec3.dot(axis(chest, Z), vec3.cross([], Z, level(axis(chest, X)))),
     chestTurnedToSide: outward * vec3.dot(axis(chest, X), axis(skeleton.hips, Y)),
+    chestFacingUp: axis(chest, X)[2],
     chestHeight: chest.origin[2],
     hipsRolledAhead: vec3.dot(axis(skeleton.hips, Z), aheadOf(skeleton.hips)),
     hipAhead:
@@ -59,6 +60,8 @@ const MEANINGS = [
   [/chest forward/, 'chestAhead', 'more'],
   [/(shoulders|chest) back/, 'chestAhead', 'less'],
   [/^Bring your chest a little to/, 'chestToSide', 'more'],
+  [/^Turn your chest away from the floor/, 'chestFacingUp', 'more'],
+  [/^Turn your chest away from the ceiling/, 'chestFacingUp', 'less'],
   [/^Turn your chest/, 'chestTurnedToSide', 'more'],
   [/^Lift your chest|^Lower your hips/, 'chestHeight', 'more'],
   [/^Lift your hips/, 'chestHeight', 'less'],

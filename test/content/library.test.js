@@ -100,7 +100,10 @@ test('no rule measures the depth of a fold, a twist or a backbend', () => {
       /ForwardLean|spineBend|HipFlexion|(chest|pelvis)Tilt/,
     ],
     [/twist/, /spineTwist/],
-    [/side-bend|gate|reverse-warrior/, /SideLean|shoulderLevel|spineBend|chestTilt/],
+    [
+      /side-bend|gate|reverse-warrior|triangle|side-angle/,
+      /SideLean|shoulderLevel|spineBend|chestTilt/,
+    ],
   ];
   for (const [families, depth] of depthMeasures) {
     const theirs = rules.filter(({ poseId }) => families.test(poseId));

@@ -129,6 +129,7 @@ test('skipping records the time really held, and costs no score', async (t) => {
   await untilHolding(0);
   await wait(7);
   practice.skip();
+  await wait(1);
   practice.skip();
   const { poses, overallScore } = await finish();
   assert.deepEqual(

@@ -90,3 +90,10 @@ test('a video that the system pauses, as for a call, pauses the class', async (t
   await wait(30);
   assert.deepEqual([state().status, state().isVideoUnavailable], ['paused', false]);
 });
+
+test('falling back from video to voice clears the caption', async (t) => {
+  const { player, state, waitUntil } = await begin(t);
+  await waitUntil(() => state().view.caption?.kind === 'good');
+  player.status = 'error';
+  await waitUntil(() => state().view.caption === null, 1);
+});

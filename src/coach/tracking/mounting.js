@@ -1,8 +1,9 @@
 // How a sensor sits on its segment, as far as one standing pose and the placement diagram tell.
+import { TRUNK_SLOTS } from '../../schema/slots.js';
 import { Z, compose, inverse, rotate, toDegree, turnAbout } from '../rotation.js';
 
 export function getBodyRegion(slot) {
-  if (slot === 'chest' || slot === 'pelvis') return 'trunk';
+  if (TRUNK_SLOTS.includes(slot)) return 'trunk';
   return /Thigh|Shin/.test(slot) ? 'leg' : 'arm';
 }
 

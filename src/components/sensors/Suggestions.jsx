@@ -9,7 +9,7 @@ import PlacementDiagram from './PlacementDiagram';
 const KITS = [
   { size: 1, benefit: 'checks how upright you are, and that your shoulders are level.' },
   { size: 2, benefit: 'check your back, hips and shoulders. This is the best place to start.' },
-  { size: 4, benefit: 'also check your stance, and how your hips bend and turn.' },
+  { size: 4, benefit: 'also check leg height in balances, and your hips when you kneel.' },
   { size: 6, benefit: 'also look after your knees in lunges and balances.' },
 ];
 const OPTIONS = KITS.map(({ size }) => ({ value: size, label: String(size) }));

@@ -1,6 +1,5 @@
 // Says a class aloud, so that it can be taken with eyes shut.
-import { TRUNK_SLOTS } from '../../coach/trunkSwap.js';
-import { SLOT_NAMES } from '../../schema/slots.js';
+import { SLOT_NAMES, TRUNK_SLOTS } from '../../schema/slots.js';
 import { listInWords } from '../../utils/format.js';
 
 const HOLD_WORDS = ['Hold here.', 'Keep breathing.', 'And hold.'];
@@ -22,6 +21,7 @@ export function createAnnouncer({ voice, haptics, settings }) {
     const names = listInWords(fresh.map((slot) => SLOT_NAMES[slot]));
     voice.narrate(
       wordsFor(fresh.length > 2 ? 'sensors' : `${names} sensor${fresh.length > 1 ? 's' : ''}`),
+      { isStatus: true },
     );
   }
 

@@ -32,6 +32,7 @@ export function createLesson({
     steps.map((step) => ({ ...step, holdAtSec: undefined })),
     posesById,
   );
+  const videoSchedule = scheduleClass(steps, posesById);
   const run = createClassRun({ schedule: spokenSchedule, level });
   const timerClock = createTimerClock();
   let clock = timerClock;
@@ -39,13 +40,15 @@ export function createLesson({
   let caption = null;
   let drawnAtMs = -Infinity;
 
+  const hasVideo = () => clock !== timerClock;
+
   function tick() {
     const nowMs = performance.now();
     const classSec = clock.nowSec();
-    const body = sensing.measureBody(nowMs, run.getHeldPose());
+    const body = sensing.measureBody(nowMs, run.getHeldStep());
     const frame = run.advance(classSec, body, { canSpeak: announcer.isFree() });
     const { events, step, phase, progress, secondsLeft, form } = frame;
-    for (const event of events) announcer.announce(event, { hasVideo: clock !== timerClock });
+    for (const event of events) announcer.announce(event, { hasVideo: hasVideo() });
     if (!step) return onFinished();
     if (events.some(({ kind }) => kind === 'poseDone')) onPoseDone();
 
@@ -68,16 +71,28 @@ export function createLesson({
 
   function changeClock(newClock, schedule) {
     clock = newClock;
+    caption = null;
     clock.seek(run.reschedule(schedule));
     if (ticker) clock.play();
   }
 
+  /** Scores measured before a sensor swap was detected are invalid. */
+  function getResults() {
+    return run
+      .results()
+      .map((result) =>
+        sensing.wasTrunkSwapped(result.order) ? { ...result, score: null, rules: [] } : result,
+      );
+  }
+
   return {
     firstStep: spokenSchedule[0],
-    results: run.results,
+    getResults,
+    hasVideo,
     practisedSec: run.practisedSec,
-    followVideo: (videoClock) => changeClock(videoClock, scheduleClass(steps, posesById)),
+    followVideo: (videoClock) => changeClock(videoClock, videoSchedule),
     followVoice: () => changeClock(timerClock, spokenSchedule),
+    restartLeadIn: () => changeClock(clock, hasVideo() ? videoSchedule : spokenSchedule),
 
     play() {
       clock.play();

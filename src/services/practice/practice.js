@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { getTransitionSec } from '../../coach/schedule.js';
 import { startWarmUp } from '../sensors/warmUp.js';
 import { createAnnouncer } from './announcer.js';
 import { createLesson } from './lesson.js';
@@ -7,6 +8,8 @@ import { createVideoClock } from './videoClock.js';
 
 // Time to get from the phone to the mat.
 const COUNT_IN_MS = 4000;
+// Skips closer together than this are a double tap.
+const SKIP_DEBOUNCE_MS = 300;
 
 /**
  * One class from Start to its end. Its status is gettingReady (also while recalibrating),
@@ -33,9 +36,10 @@ export function startPractice({
   let isAway = false;
   let countInTimer = null;
   let videoClock = null;
+  let lastSkipMs = -Infinity;
 
   const soFar = () => ({
-    poses: lesson.results(),
+    poses: lesson.getResults(),
     durationSec: Math.round(lesson.practisedSec()),
     sensorsUsed,
   });
@@ -73,10 +77,10 @@ export function startPractice({
     lesson.play();
   }
 
-  function countIn(words) {
+  function countIn(text, durationMs = COUNT_IN_MS) {
     store.setState({ status: 'countingIn' });
-    voice.narrate(words);
-    countInTimer = setTimeout(run, COUNT_IN_MS);
+    voice.narrate(text);
+    countInTimer = setTimeout(run, durationMs);
   }
 
   function halt(status) {
@@ -92,12 +96,19 @@ export function startPractice({
     onProgress(soFar());
   }
 
-  function resume() {
+  function resume({ afterCalibration = false } = {}) {
     const { step, phase, sensors } = store.getState().view;
-    // Walking back from the phone must not be scored as the pose.
-    if (phase === 'hold' && sensors.trackedSlots.length > 0)
-      countIn(`Come back into ${step.pose.name}.`);
-    else run();
+    if (phase === 'leadIn') {
+      // Pausing discards queued narration, and calibration takes the user out of position.
+      if (afterCalibration || !lesson.hasVideo()) lesson.restartLeadIn();
+      run();
+    } else if (sensors.trackedSlots.length > 0) {
+      // Walking back from the phone must not be scored as the pose.
+      const transitionMs = 1000 * getTransitionSec('standing', step.pose.position);
+      countIn(`Come back into ${step.pose.name}.`, Math.max(COUNT_IN_MS, transitionMs));
+    } else {
+      run();
+    }
   }
 
   function end(farewell) {
@@ -163,6 +174,8 @@ export function startPractice({
     end: () => end(),
 
     skip() {
+      if (performance.now() - lastSkipMs < SKIP_DEBOUNCE_MS) return;
+      lastSkipMs = performance.now();
       if (is('countingIn')) {
         clearTimeout(countInTimer);
         run();
@@ -175,7 +188,7 @@ export function startPractice({
     async recalibrate() {
       if (!is('paused')) return;
       await calibrate();
-      if (!is('ended')) resume();
+      if (!is('ended')) resume({ afterCalibration: true });
     },
 
     /** Leaving the app pauses the class. Coming back does not resume it. */

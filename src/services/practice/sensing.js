@@ -2,8 +2,8 @@
 import { slotsByUsefulness } from '../../coach/coverage.js';
 import { createBodyTracker } from '../../coach/tracking/bodyTracker.js';
 import { filterSegments } from '../../coach/tracking/segments.js';
-import { TRUNK_SLOTS, createTrunkSwapDetector } from '../../coach/trunkSwap.js';
-import { SLOTS } from '../../schema/slots.js';
+import { createTrunkSwapDetector } from '../../coach/trunkSwap.js';
+import { SLOTS, TRUNK_SLOTS } from '../../schema/slots.js';
 
 // Long enough to outlast the calibration, when most batteries are first read.
 const BATTERY_WARNING_MS = 45_000;
@@ -13,6 +13,8 @@ export function startSensing({ kit, rules }) {
   const pairedSlots = [...new Set([...slotsByUsefulness(rules), ...SLOTS])].filter(sensorAt);
   let tracker = null;
   let swapDetector = createTrunkSwapDetector();
+  // Step order → the detector that was active when the step's hold began.
+  const swapDetectorsByOrder = [];
   let trackedSlots = [];
   let release = null;
   const lowSinceMs = {};
@@ -42,14 +44,17 @@ export function startSensing({ kit, rules }) {
       if (trackedSlots.length === 0) letGo();
     },
 
-    /** `heldPose` is the pose being held, or null during a lead-in. */
-    measureBody(nowMs, heldPose) {
+    /** `heldStep` is the scheduled step being held, or null during a lead-in. */
+    measureBody(nowMs, heldStep) {
       const body = tracker?.getBody(nowMs) ?? {};
-      swapDetector.update(heldPose, body, nowMs / 1000);
+      if (heldStep) swapDetectorsByOrder[heldStep.order] ??= swapDetector;
+      swapDetector.update(heldStep?.pose ?? null, body, nowMs / 1000);
       return swapDetector.isSwapped()
         ? filterSegments(body, (slot) => !TRUNK_SLOTS.includes(slot))
         : body;
     },
+
+    wasTrunkSwapped: (order) => swapDetectorsByOrder[order]?.isSwapped() ?? false,
 
     status: () => ({
       trackedSlots,

@@ -89,7 +89,7 @@ export function startWarmUp({ kit, voice, haptics, slots = SLOTS }) {
   function followStand(result) {
     if (result.status === 'done') {
       haptics.success();
-      voice.narrate(CALIBRATED);
+      voice.narrate(CALIBRATED, { isStatus: true });
       kit.noteCalibration(result.standing);
       show({ phase: 'done', progress: 1, failure: null });
       end({ standing: result.standing });

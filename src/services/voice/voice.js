@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { speakingSec } from '../../coach/schedule.js';
 
 // A speech engine may never call back, so each line is given up after this long.
-const patienceMs = (text) => (1.5 * speakingSec(text) + 1.5) * 1000;
+const getTimeoutMs = (text) => (1.5 * speakingSec(text) + 1.5) * 1000;
 
 /**
  * The app's one voice: a line at a time, with feedback before narration.
@@ -33,7 +33,7 @@ export function createVoice({ speech }) {
       cutOff().resolve();
       store.setState({ isAvailable: attempt.hasStarted });
       speakNext();
-    }, patienceMs(line.text));
+    }, getTimeoutMs(line.text));
     speech.speak(line.text, {
       volume: line.volume,
       onStart: () => (attempt.hasStarted = true),
@@ -74,12 +74,14 @@ export function createVoice({ speech }) {
 
   return {
     store,
-    narrate: (text) => say({ kind: 'narration', text, volume: 1 }),
+    /** `stopNarration` does not cancel a line with `isStatus` set. */
+    narrate: (text, { isStatus = false } = {}) =>
+      say({ kind: 'narration', text, volume: 1, isStatus }),
     /** Narration that is only worth saying now: never queued, and never repeated. */
     remark: (text) =>
       void (current ?? say({ kind: 'narration', text, volume: 1, isPassing: true })),
     giveFeedback: (text, volume) => say({ kind: 'feedback', text, volume }),
-    stopNarration: () => drop(({ kind }) => kind === 'narration'),
+    stopNarration: () => drop(({ kind, isStatus }) => kind === 'narration' && !isStatus),
     stop: () => drop(() => true),
 
     /** Holds the audio session until the returned function is called. */
