@@ -1,6 +1,7 @@
 import proxy from '@fastify/http-proxy';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
+import { addMediaPassHeader, registerMediaPassRoute } from './mediaPassCookie.js';
 
 // In a browser, social sign-in runs in a pop-up that must keep its `window.opener`.
 function allowPopupOpener(headers) {
@@ -16,8 +17,9 @@ export async function startGateway({ port, web, serverUrl, storeUrl, mail }) {
   app.register(proxy, {
     prefix: '/api',
     upstream: serverUrl,
-    replyOptions: { rewriteHeaders: allowPopupOpener },
+    replyOptions: { rewriteHeaders: allowPopupOpener, rewriteRequestHeaders: addMediaPassHeader },
   });
+  registerMediaPassRoute(app, serverUrl);
   app.register(proxy, { prefix: '/store', upstream: storeUrl });
   app.get('/dev/mail', async ({ query }) => ({ mail: mail.latest(query.to) }));
 

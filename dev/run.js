@@ -49,6 +49,7 @@ try {
       DATABASE_URL,
       MEDIA_DIR,
       TOKEN_SECRET: localSecret(),
+      HOST: process.env.DEV_API_HOST,
       PORT: await getPort({ port: 3000 }),
     },
   });

@@ -1,7 +1,7 @@
 import { jwtVerify, SignJWT } from 'jose';
 import { deriveKey } from '../auth/secrets.js';
 
-export const PASS_SEC = 6 * 60 * 60;
+const PASS_SEC = 6 * 60 * 60;
 
 /** A pass names one account and one key, and outlasts a class, which an access token may not. */
 export function createPasses(tokenSecret) {

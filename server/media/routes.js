@@ -1,19 +1,22 @@
 import fastifyStatic from '@fastify/static';
-import { parse as parseCookies, serialize as serializeCookie } from 'cookie';
 import { poses } from '../../content/index.js';
 import { figureSvg } from '../../src/coach/figure/svg.js';
 import { isPremium } from '../../src/schema/subscription.js';
 import { readUser } from '../account/users.js';
 import { PUBLIC } from '../auth/authorise.js';
 import { Refusal } from '../http/Refusal.js';
-import { createPasses, PASS_SEC } from './passes.js';
+import { createPasses } from './passes.js';
 
-const COOKIE = 'mediaPass';
 const VIDEO_KEY = /^\w[\w.-]*$/;
 const posesByImageKey = new Map(poses.map((pose) => [pose.imageKey, pose]));
 
 // A refused range comes with the file's real length.
 const sendRangeHeaders = async (request, reply, error) => void reply.headers(error.headers ?? {});
+
+// On iOS, expo-video caches the body of any range response as video data, whatever its status.
+async function omitRangeErrorBody(request, reply, payload) {
+  return request.headers.range && reply.statusCode >= 400 ? '' : payload;
+}
 
 export default async function mediaRoutes(app, { db, settings, subscriptions }) {
   const passes = createPasses(settings.tokenSecret);
@@ -26,8 +29,7 @@ export default async function mediaRoutes(app, { db, settings, subscriptions }) 
   });
 
   async function authoriseByPassOrToken(request) {
-    const { authorization, cookie = '' } = request.headers;
-    const pass = authorization?.replace(/^Bearer +/i, '') ?? parseCookies(cookie)[COOKIE];
+    const pass = request.headers.authorization?.replace(/^Bearer +/i, '');
     const holderId = await passes.holderOf(pass, request.params.key);
     if (holderId) request.userId = (await readUser(db, holderId)).id;
     else await app.authorise(request);
@@ -54,6 +56,7 @@ export default async function mediaRoutes(app, { db, settings, subscriptions }) 
       onRequest: authoriseByPassOrToken,
       preHandler: guardKey,
       onError: sendRangeHeaders,
+      onSend: omitRangeErrorBody,
     },
     ({ params: { key } }, reply) => {
       const pose = posesByImageKey.get(key);
@@ -62,17 +65,7 @@ export default async function mediaRoutes(app, { db, settings, subscriptions }) 
     },
   );
 
-  app.post('/media/:key/pass', { preHandler: guardKey }, async (request, reply) => {
-    const pass = await passes.issue(request.userId, request.params.key);
-    // A browser's video element can't send a header. With no Path, the cookie goes back only to
-    // …/media/:key, whatever prefix a proxy puts before that.
-    const cookie = serializeCookie(COOKIE, pass, {
-      httpOnly: true,
-      sameSite: 'strict',
-      secure: request.protocol === 'https',
-      maxAge: PASS_SEC,
-    });
-    reply.header('set-cookie', cookie);
-    return { pass };
-  });
+  app.post('/media/:key/pass', { preHandler: guardKey }, async ({ userId, params }) => ({
+    pass: await passes.issue(userId, params.key),
+  }));
 }

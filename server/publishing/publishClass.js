@@ -12,13 +12,14 @@ function requireSetting(env, name) {
 }
 
 /** Whose class already has this id, unless it is an earlier version of this one. */
-function findClash({ id, values }, stored) {
+function findClash({ id, values }, stored, allowTeacherChange) {
   if (starterClasses.some((starter) => starter.id === id)) return 'a starter class';
   if (!stored) return null;
   if (stored.ownerId) return 'a user’s own class';
   // Two titles can give one id, so only an id that was written down may change a title.
   const isSameClass = values.id || isSameName(stored.title, values.title);
-  const isEarlierVersion = isSameClass && isSameName(stored.teacherName, values.teacher);
+  const isSameTeacher = isSameName(stored.teacherName, values.teacher);
+  const isEarlierVersion = isSameClass && (isSameTeacher || allowTeacherChange);
   return isEarlierVersion ? null : `“${stored.title}” by ${stored.teacherName}`;
 }
 
@@ -51,22 +52,20 @@ async function toClass({ id, values, steps, videoPath }) {
   };
 }
 
-/** Publishes or updates the class in `folder`, or rejects with every mistake and changes nothing. */
-export async function publishClass(folder, env) {
+/** Publishes or updates the class in `directory`, or rejects with every mistake and changes nothing. */
+export async function publishClass(directory, env, { allowTeacherChange = false } = {}) {
   const databaseUrl = requireSetting(env, 'DATABASE_URL');
   const mediaDir = requireSetting(env, 'MEDIA_DIR');
-  const file = await readClassFolder(folder);
+  const file = await readClassFolder(directory);
   if (file.mistakes.length > 0) throw mistakesError(file.mistakes);
   const yogaClass = await toClass(file);
 
-  await migrate(databaseUrl).catch((cause) => {
-    throw new Error(`DATABASE_URL can’t be used: ${cause.message || cause.code}`, { cause });
-  });
+  await migrate(databaseUrl);
   const db = openDatabase(databaseUrl);
   const earlier = await db
     .transaction(async (tx) => {
       const stored = await lockStoredClass(tx, file.id);
-      const clash = findClash(file, stored);
+      const clash = findClash(file, stored, allowTeacherChange);
       if (clash) {
         const message = `The id “${file.id}” belongs to ${clash}. Give this class another with “id:”.`;
         file.blame(file.values.id ? 'id' : 'title', message);

@@ -4,19 +4,21 @@ import { parseClassYaml } from './classYaml.js';
 import { CLASS_FIELDS, STEP_FIELDS } from './fields.js';
 import { likelyMeant, mistakesError } from './mistakes.js';
 
+const FREE_TEXT_FIELDS = ['title', 'teacher', 'description', 'note'];
+
 function adviceOnUnknown(name, known) {
   const meant = likelyMeant(name, known);
   const hint = meant ? `Did you mean “${meant}”?` : `The fields here are ${known.join(', ')}.`;
   return `There is no such field. ${hint}`;
 }
 
-function readValue(node, schema) {
+function readValue(node, schema, isFreeText) {
   if (node && (!isScalar(node) || node.anchor)) {
     return { message: 'Write one value, in "quotes" if it starts with a symbol.' };
   }
   // Unquoted, "Flow #2" would lose its number as a comment.
-  if (node?.type === 'PLAIN' && /^(\S| \d+$)/.test(node.comment ?? '')) {
-    return { message: 'Put "quotes" around a value with a #, or a space after a comment’s #.' };
+  if (isFreeText && node?.type === 'PLAIN' && node.comment) {
+    return { message: 'Put "quotes" around this text, to show whether the # is part of it.' };
   }
   const oneLine = (node?.source ?? '').replace(/\s+/g, ' ').trim().normalize();
   const { data, error } = schema.safeParse(oneLine);
@@ -51,7 +53,7 @@ export function readClassFile(text) {
     const nodeOf = (name) => pairs.get(name)?.value;
     const values = {};
     for (const [name, schema] of Object.entries(schemas)) {
-      const { value, message } = readValue(nodeOf(name), schema);
+      const { value, message } = readValue(nodeOf(name), schema, FREE_TEXT_FIELDS.includes(name));
       values[name] = value;
       if (message && pairs.has(name)) blame(name, message);
       else if (message && !explained.has(name)) blame(name, `This field is missing. ${message}`);
@@ -77,6 +79,9 @@ export function readClassFile(text) {
   const { values, blame, nodeOf } = readSection(document.contents, CLASS_FIELDS, {
     lists: ['steps'],
   });
+  if (values.level === 'beginner' && values.premium) {
+    blame('premium', 'Beginner classes are free for everyone. Write no, or change the level.');
+  }
   const items = isSeq(nodeOf('steps')) ? nodeOf('steps').items : [];
   if (items.length === 0 || items.length > LIMITS.steps) {
     blame('steps', `List 1 to ${LIMITS.steps} steps, each starting with “- pose:”.`);

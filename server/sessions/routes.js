@@ -5,8 +5,8 @@ import { Refusal } from '../http/Refusal.js';
 import { parseSession } from './parseSession.js';
 import { deleteSession, listChanges, saveSession } from './sessions.js';
 
-// Room for the longest session that the schema allows, in any script.
-const SESSION_BYTES = 4 * 1024 * 1024;
+// Above the largest valid session in any script, and below the phone's 2 MB limit per stored value.
+const SESSION_BYTES = 1_990_000;
 
 const pageSchema = z.object({
   cursor: cursorSchema({ pattern: /^\d{1,18}$/, start: '0' }),

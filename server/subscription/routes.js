@@ -12,6 +12,8 @@ const purchaseSchema = z.object({
 export default async function subscriptionRoutes(app, { subscriptions }) {
   app.get('/subscription', ({ userId }) => subscriptions.statusOf(userId));
 
+  app.get('/subscription/stores', () => ({ stores: subscriptions.listConfiguredStores() }));
+
   app.post('/subscription', ({ userId, body }) =>
     subscriptions.submit(userId, parseInput(purchaseSchema, body)),
   );

@@ -77,5 +77,7 @@ export function createSubscriptions({ db, settings, log }) {
     return statusOf(userId);
   }
 
-  return { statusOf, submit };
+  const listConfiguredStores = () => Object.keys(stores).filter((name) => stores[name]);
+
+  return { statusOf, submit, listConfiguredStores };
 }

@@ -30,7 +30,7 @@ export default function SetupScreen() {
   return (
     <Page
       title="Set up your coach"
-      subtitle="You can change all of this later."
+      subtitle="Move within comfort, and stop if anything hurts."
       footer={
         <>
           <ErrorNotice error={change.error} />
@@ -43,7 +43,7 @@ export default function SetupScreen() {
       <FeedbackLevelPicker value={feedbackLevel} onChange={setFeedbackLevel} />
       <Notice
         icon="heart-outline"
-        message="Move within comfort, and stop if anything hurts. If you are pregnant, injured or unwell, ask a doctor first."
+        message="If you are pregnant, injured or unwell, ask a doctor before you practise."
       />
     </Page>
   );

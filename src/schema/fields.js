@@ -8,7 +8,7 @@ export const idSchema = z
     'Use letters, digits, "-", "_" and "." only.',
   );
 
-export const instantSchema = z.iso.datetime({ offset: true });
+export const instantSchema = z.iso.datetime({ offset: true }).max(40);
 
 export const scoreSchema = z.number().min(0).max(100).nullable();
 

@@ -7,7 +7,7 @@ export const LIMITS = {
   titleLength: 60,
   descriptionLength: 300,
   noteLength: 200,
-  cueLength: 120,
+  cueLength: 60,
   steps: 50,
   holdSec: { min: 5, max: 300 },
   rulesPerPose: 6,

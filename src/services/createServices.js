@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
 import { createAuth } from './account/auth.js';
 import { createPurchases } from './billing/purchases.js';
 import { openClassDrafts } from './designer/classDrafts.js';
@@ -58,7 +59,9 @@ export function createServices({
 
   async function clearDevice() {
     queries.clear();
-    await Promise.all([shareSheet.clear(), clearVideoCache()]);
+    // On iOS this rejects when no video was ever cached. The cache holds no personal data.
+    await clearVideoCache().catch(() => {});
+    await shareSheet.clear();
   }
 
   const auth = createAuth({
@@ -71,6 +74,9 @@ export function createServices({
     clearDevice,
   });
   connectivity.onWake(() => queries.refetchQueries({ type: 'active', stale: true }));
+  AppState.addEventListener('change', (appState) => {
+    auth.store.getState().account?.kit.setSuspended(appState === 'background');
+  });
   auth.start();
 
   return { auth, queries, voice, haptics, shareSheet };

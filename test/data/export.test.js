@@ -112,3 +112,11 @@ test('an empty or half-fetched history, or a failed share, is explained', async 
   await second.signIn(OWNER);
   await assert.rejects(exported(second, 'totals'), { code: 'offline', message: /isn’t all/ });
 });
+
+test('an export is refused while a known page of history has not been fetched', async (t) => {
+  const { phone } = await setUp(t);
+  for (let day = 0; day < 60; day++)
+    await phone.account.api.request('POST', '/sessions', sampleSession(day));
+  phone.network = on('GET /sessions', (send) => send().finally(phone.goOffline));
+  await assert.rejects(exported(phone, 'totals'), { code: 'offline' });
+});

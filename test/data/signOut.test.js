@@ -156,3 +156,17 @@ test('an account’s parts can save their work as its sign-in expires', async (t
   await phone.signIn(OWNER);
   assert.equal(await phone.account.storage.read('unfinished', z.string()), 'half a class');
 });
+
+test('a failed erasure is completed before another account signs in', async (t) => {
+  const { phone } = await setUp(t);
+  const { userId } = phone.account;
+  phone.beforeAccess = failing('remove', /profile/);
+  await assert.rejects(phone.auth.signOut(), { code: 'storage' });
+  await assert.rejects(phone.signIn(OTHER), { code: 'storage' });
+  phone.beforeAccess = () => {};
+  await phone.signIn(OTHER);
+  assert.deepEqual(
+    [...phone.disk.keys()].filter((key) => key.includes(`:${userId}:`)),
+    [],
+  );
+});

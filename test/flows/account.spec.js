@@ -67,8 +67,9 @@ test('settings sync to a second phone', async ({ user, otherPhone }) => {
 });
 
 test('the sample cue plays at the cue volume', async ({ user, page }) => {
-  await user.callService('profile', 'update', { cueVolume: 0.5 });
   await user.openTab('Settings');
+  await user.tap('Cue volume', 'slider');
+  await expect(user.getByText('50%')).toBeVisible();
   await user.tap('Play a sample cue');
   expect(await page.evaluate(() => globalThis.spoken.map(({ volume }) => volume))).toEqual([0.5]);
 });

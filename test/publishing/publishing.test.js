@@ -113,3 +113,9 @@ test('a video that can’t be stored publishes nothing', async () => {
   );
   assert.deepEqual(await everything(), before);
 });
+
+test('--change-teacher corrects the teacher of a published class', async () => {
+  await publish(titled('Dusk').replace('Studio', 'Stduio'));
+  runCommand([classFolder(titled('Dusk')), '--change-teacher']);
+  assert.equal((await open('dusk')).teacherName, 'Plumbline Studio');
+});

@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { speak } from 'expo-speech';
 import { clearVideoCacheAsync, createVideoPlayer } from 'expo-video';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { AccessibilityInfo, PermissionsAndroid, Platform } from 'react-native';
 import { sampleSession } from '../support/sampleSessions.js';
 import {
   advanceClock,
@@ -60,6 +60,29 @@ describe('the production entry', () => {
     expect(keychain.size).toBe(0);
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect(clearVideoCacheAsync).toHaveBeenCalled();
+  });
+
+  test('completes sign-out when clearing the video cache fails', async () => {
+    await signUp();
+    clearVideoCacheAsync.mockRejectedValueOnce(new Error('The cache directory does not exist'));
+    await signOut();
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  test('announces a field error to the screen reader', async () => {
+    await signUp();
+    await pressText('Designer');
+    await pressText('New class');
+    await pressText('Save and preview');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a title.');
+  });
+
+  test('saves a cue volume set by a screen reader', async () => {
+    await signUp();
+    await pressText('Settings');
+    fireEvent(screen.getByLabelText('Cue volume'), 'valueChange', 40);
+    await waitForText('40%');
+    expect(getAccount().profile.store.getState().user.cueVolume).toBe(0.4);
   });
 
   test('pairs two sensors by wiggling, and calibrates them', async () => {

@@ -4,7 +4,7 @@ import { SLOTS } from '../../src/schema/slots.js';
 import { startSensorRig } from '../support/sensorRig.js';
 
 test('connects one at a time in the order asked, through GATT 133 on a quarter of attempts', async (t) => {
-  const rig = await startSensorRig(t, { worn: SLOTS, gatt133Share: 0.25 });
+  const rig = await startSensorRig(t, { worn: SLOTS, gatt133Share: 0.25, seed: 2 });
   const attempts = t.mock.method(rig.radio.createManager(), 'connectToDevice');
   const order = SLOTS.slice(2).reverse();
   rig.kit.acquire(order);
@@ -110,7 +110,7 @@ test('every link comes back after Bluetooth is switched off and on', async (t) =
   assert.deepEqual(rig.liveSlots(), ['chest', 'pelvis']);
 });
 
-test('a spell with the app suspended costs no link and no heading', async (t) => {
+test('a 30 s timer stall causes no reconnection', async (t) => {
   const rig = await startSensorRig(t);
   rig.kit.acquire();
   await rig.wait(3);
@@ -168,4 +168,15 @@ test('leaves nothing behind, at whatever moment of connecting it is released', a
     await rig.wait(21);
     rig.assertIdle();
   }
+});
+
+test('links close in the background and reconnect in the foreground', async (t) => {
+  const rig = await startSensorRig(t);
+  rig.kit.acquire();
+  await rig.wait(3);
+  rig.kit.setSuspended(true);
+  assert.deepEqual(rig.radio.usage().connected, []);
+  rig.kit.setSuspended(false);
+  await rig.wait(3);
+  assert.deepEqual(rig.liveSlots(), ['chest', 'pelvis']);
 });

@@ -54,6 +54,7 @@ const CALLS = {
   'POST /sessions': { body: sampleSession(2, { ...asOwner, id: owner.sessionId }), status: 201 },
   'DELETE /sessions/:id': { id: owner.sessionId, status: 204 },
   'GET /subscription': { status: 200 },
+  'GET /subscription/stores': { status: 200 },
   'POST /subscription': { body: { ...asOwner, ...owner.purchase }, status: 409 },
   'GET /media/:key': { id: PREMIUM_VIDEO, status: 403 },
   'POST /media/:key/pass': { id: PREMIUM_VIDEO, status: 403 },

@@ -6,6 +6,7 @@ import { NO_SUBSCRIPTION } from '../../src/schema/subscription.js';
 import { createPurchases } from '../../src/services/billing/purchases.js';
 import { createStoreBilling } from '../../src/services/billing/storeBilling.js';
 import { Problem } from '../../src/utils/Problem.js';
+import { startTestServer } from '../support/testServer.js';
 import { startStoreServer } from './storeServer.js';
 
 const { server, store, subscribe, statusOf } = await startStoreServer();
@@ -26,6 +27,7 @@ function openApp(t, user, { confirm = () => 'buy', ...bridgeParts } = {}) {
       subscription: {
         store: state,
         refresh: () => ask('GET'),
+        getConfiguredStores: async () => (await user.request('GET', '/subscription/stores')).body,
         submitPurchase: (purchase) => ask('POST', purchase),
       },
       userId: user.userId,
@@ -127,4 +129,13 @@ test('without the native module, every call says that purchases are unavailable'
   }
   assert.equal(purchases.manageUrl, null);
   purchases.close();
+});
+
+test('the payment sheet does not open when the server has no store configured', async (t) => {
+  const serverWithoutStores = await startTestServer();
+  t.after(serverWithoutStores.close);
+  const confirm = t.mock.fn();
+  const app = openApp(t, await serverWithoutStores.signIn(), { confirm });
+  await assert.rejects(app.buy('monthly'), { code: 'purchasesUnavailable' });
+  assert.equal(confirm.mock.callCount(), 0);
 });

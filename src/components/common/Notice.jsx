@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space } from '@/constants/sizes';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import common, { TONES } from '@/styles/common.styles';
 import Button from './Button';
 import Icon from './Icon';
@@ -13,6 +14,7 @@ export default function Notice({
   action,
   ...props
 }) {
+  useAnnouncement(props.role ? message : null);
   const { color, ground } = TONES[tone];
   return (
     <View style={[common.row, styles.notice, { backgroundColor: ground }]} {...props}>

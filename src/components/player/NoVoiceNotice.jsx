@@ -9,7 +9,7 @@ export default function NoVoiceNotice() {
     <Notice
       role="status"
       icon="volume-mute-outline"
-      message="No voice on this device: follow the captions."
+      message="No voice on this device: follow the captions, or restart the app."
     />
   );
 }

@@ -1,17 +1,14 @@
-import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import Button from '@/components/common/Button';
 import ErrorNotice from '@/components/common/ErrorNotice';
-import Row from '@/components/common/Row';
 import RowGroup from '@/components/common/RowGroup';
 import SwitchRow from '@/components/common/SwitchRow';
-import Text from '@/components/common/Text';
 import NoVoiceNotice from '@/components/player/NoVoiceNotice';
-import colors from '@/constants/colors';
-import { size, space } from '@/constants/sizes';
+import { space } from '@/constants/sizes';
 import { useUser } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { useChangeSettings } from '@/hooks/useSettings';
+import CueVolumeSlider from './CueVolumeSlider';
 import FeedbackLevelPicker from './FeedbackLevelPicker';
 
 const SAMPLE_CUE = 'Lift your chest, and stand tall.';
@@ -47,21 +44,9 @@ export default function CoachSettings() {
         />
         {voiceOn && (
           <View style={styles.volume}>
-            <Row title="Cue volume">
-              <Text color="inkSoft">{Math.round(cueVolume * 100)}%</Text>
-            </Row>
-            <Slider
-              aria-label="Cue volume"
-              minimumValue={0}
-              maximumValue={100}
-              step={5}
-              tapToSeek
-              value={Math.round(cueVolume * 100)}
-              onSlidingComplete={(percent) => change.mutate({ cueVolume: percent / 100 })}
-              minimumTrackTintColor={colors.accent}
-              maximumTrackTintColor={colors.outline}
-              thumbTintColor={colors.accent}
-              style={styles.slider}
+            <CueVolumeSlider
+              volume={cueVolume}
+              onChange={(volume) => change.mutate({ cueVolume: volume })}
             />
             <Button
               variant="secondary"
@@ -79,5 +64,4 @@ export default function CoachSettings() {
 
 const styles = StyleSheet.create({
   volume: { paddingBottom: space.lg },
-  slider: { height: size.touch, marginTop: -space.md, marginBottom: space.sm },
 });

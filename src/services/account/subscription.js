@@ -10,6 +10,8 @@ const TRUSTED_PAST_EXPIRY_MS = 7 * 24 * 60 * 60 * 1000;
 
 const recordSchema = z.object({ subscription: subscriptionSchema, checkedAt: instantSchema });
 
+const storesSchema = z.object({ stores: z.array(z.string()) });
+
 function hasLapsed({ subscription: { expiresAt }, checkedAt }) {
   // The server may vouch for one past its expiry, as it does during a store outage.
   const vouchedUntil = Math.max(Date.parse(expiresAt ?? checkedAt), Date.parse(checkedAt));
@@ -45,6 +47,7 @@ export async function openSubscription({ api, storage }) {
     store,
     checkExpiry,
     refresh: () => ask('GET'),
+    getConfiguredStores: () => api.request('GET', '/subscription/stores', null, storesSchema),
     submitPurchase: (purchase) => ask('POST', purchase),
   };
 }

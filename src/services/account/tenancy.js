@@ -46,8 +46,16 @@ export function createTenancy({ deviceStorage, tokenStore }) {
   const saveTokens = (userId, tokens) =>
     usingKeychain(() => tokenStore.write({ userId, ...tokens }));
 
+  const readTenant = () => device.read(TENANT, tenantSchema);
+
+  async function eraseData({ userId, stage }) {
+    const storage = openAccountRecords(deviceStorage, userId);
+    if (stage === 'expired') await eraseServerCopies(storage);
+    else await storage.removeAll(await storage.names());
+  }
+
   return {
-    read: () => device.read(TENANT, tenantSchema),
+    read: readTenant,
     /** A full disk must not keep anyone from signing out or deleting their account. */
     note: (userId, stage) => mark(userId, stage).catch(() => {}),
     /** If the disk is too full for that, signing in again is the lesser surprise. */
@@ -62,15 +70,14 @@ export function createTenancy({ deviceStorage, tokenStore }) {
     },
 
     async moveIn(user, tokens) {
+      // The record is about to be overwritten, so an unfinished erasure must complete first.
+      const previous = await readTenant();
+      if (previous && previous.stage !== 'signedIn') await eraseData(previous);
       await mark(user.id, 'signedIn');
       await openAccountRecords(deviceStorage, user.id).write(NAMES.profile, user);
       await saveTokens(user.id, tokens);
     },
 
-    async eraseData({ userId, stage }) {
-      const storage = openAccountRecords(deviceStorage, userId);
-      if (stage === 'expired') await eraseServerCopies(storage);
-      else await storage.removeAll(await storage.names());
-    },
+    eraseData,
   };
 }

@@ -60,6 +60,13 @@ export function createPurchases({ billing, subscription, userId }) {
   async function buy(plan) {
     // Nobody should pay while the server is out of reach, or for what they already have.
     if (await claim(await listHeld())) return 'subscribed';
+    const { stores } = await subscription.getConfiguredStores();
+    if (!stores.includes(billing.storeId)) {
+      throw new Problem(
+        'purchasesUnavailable',
+        'Purchases aren’t available just now. You haven’t been charged.',
+      );
+    }
     const outcome = await billing.buy(plan, userId);
     if (outcome !== 'purchased') return outcome;
     await catchUp();

@@ -26,6 +26,7 @@ export function createStoreBilling(bridge) {
 
   return {
     ...(STORES[bridge?.store] ?? { storeName: null, manageUrl: null }),
+    storeId: bridge?.store,
 
     async getPlans() {
       const prices = await call(() => bridge.prices(Object.values(PRODUCT_IDS)));

@@ -18,14 +18,18 @@ const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 /** The phone's copy of the classes and poses, with premium steps shown only to a subscriber. */
 export async function openClassCache({ storage, subscription }) {
-  const order = await storage.read(NAMES.classOrder, idsSchema);
-  const readClass = (id) => storage.read(NAMES.yogaClass(id), yogaClassSchema);
-  let classes = (await Promise.all((order ?? []).map(readClass))).filter(Boolean);
-  let library = await storage.read(NAMES.poses, librarySchema);
+  // The server has a copy of each of these records, so a read error counts as a cache miss.
+  const readCached = (name, schema) => storage.read(name, schema).catch(() => null);
+  const readClass = (id) => readCached(NAMES.yogaClass(id), yogaClassSchema);
+  const listStoredIds = async () => suffixesAfter(NAMES.yogaClass(), await storage.names());
+  const order = await readCached(NAMES.classOrder, idsSchema);
+  const classIds = order ?? (await listStoredIds());
+  let classes = (await Promise.all(classIds.map(readClass))).filter(Boolean);
+  let library = await readCached(NAMES.poses, librarySchema);
   let posesById = byId(library?.poses ?? []);
   let deletedIds = (await storage.read(NAMES.deletedClasses, idsSchema)) ?? [];
-  let hasList = order !== null;
-  let written = hasList ? classes : null;
+  let hasList = order !== null || classes.length > 0;
+  let written = order === null ? null : classes;
 
   const hasPosesFor = ({ coverPoseId, steps }) =>
     coverPoseId in posesById && steps.every((step) => step.poseId in posesById);
@@ -53,7 +57,7 @@ export async function openClassCache({ storage, subscription }) {
     const ids = idsOf(next);
     await storage.writeAll(changed.map((each) => [NAMES.yogaClass(each.id), each]));
     await storage.write(NAMES.classOrder, ids);
-    const storedIds = suffixesAfter(NAMES.yogaClass(), await storage.names());
+    const storedIds = await listStoredIds();
     await storage.removeAll(storedIds.filter((id) => !ids.includes(id)).map(NAMES.yogaClass));
     written = next;
   }

@@ -1,18 +1,18 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { unfinishedClassSchema } from '../../schema/forms.js';
+import { NAMES } from '../storage/names.js';
 
-const RECORD = 'class-drafts';
 const draftsSchema = z.record(z.string(), unfinishedClassSchema);
 
 /** Edits that have not been saved to the server, by class id, kept on the phone as they are typed. */
 export async function openClassDrafts(storage) {
-  const stored = await storage.read(RECORD, draftsSchema);
+  const stored = await storage.read(NAMES.classDrafts, draftsSchema);
   const store = createStore(() => ({ byId: stored ?? {} }));
 
   function set(byId) {
     store.setState({ byId });
-    return storage.write(RECORD, byId);
+    return storage.write(NAMES.classDrafts, byId);
   }
 
   return {

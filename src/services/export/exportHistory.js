@@ -39,7 +39,8 @@ export async function exportHistory(kindName, { account, shareSheet }) {
   if (kind.isDetailed && !isPremium(subscription.store.getState().subscription)) {
     throw new Problem('subscriptionRequired', 'Exporting every cue needs a subscription.');
   }
-  if (!sync.store.getState().hasPulled) {
+  const { hasPulled, hasMore } = sessions.pull();
+  if (!hasPulled || hasMore) {
     const message =
       'Your history isn’t all on this phone yet. Check your connection and try again.';
     throw new Problem('offline', message);

@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { sessionScore } from '../../coach/scoring.js';
 import { sessionSchema } from '../../schema/session.js';
 import { startPractice } from './practice.js';
+import { NAMES } from '../storage/names.js';
 
-const RECORD = 'unsaved-practice';
 const unsavedSchema = z.object({ session: sessionSchema, wasInterrupted: z.boolean() });
 
 /**
@@ -13,16 +13,16 @@ const unsavedSchema = z.object({ session: sessionSchema, wasInterrupted: z.boole
  */
 export async function openPractices({ storage, sessions, newId, ...equipment }) {
   const store = createStore(() => ({ active: null, unsaved: null, isUnprotected: false }));
-  store.setState({ unsaved: await storage.read(RECORD, unsavedSchema) });
+  store.setState({ unsaved: await storage.read(NAMES.unsavedPractice, unsavedSchema) });
 
   const protect = (unsaved) =>
-    storage.write(RECORD, unsaved).then(
+    storage.write(NAMES.unsavedPractice, unsaved).then(
       () => store.setState({ isUnprotected: false }),
       () => store.setState({ isUnprotected: true }),
     );
 
   async function discard() {
-    await storage.remove(RECORD);
+    await storage.remove(NAMES.unsavedPractice);
     store.setState({ unsaved: null });
   }
 

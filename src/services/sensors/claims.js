@@ -6,6 +6,7 @@ export function createClaims({ sensors, links }) {
   // Newest first: the screen in front decides the order of connecting.
   let claims = [];
   let awake = false;
+  let isSuspended = false;
 
   const idsOf = (some) => some.flatMap((claim) => claim.ids());
 
@@ -14,7 +15,7 @@ export function createClaims({ sensors, links }) {
     // A released claim keeps the links that are up, and makes no new ones.
     const lingering = idsOf(claims).filter(sensors.isConnected);
     const ids = [...new Set([...idsOf(active), ...lingering])];
-    links.want(ids);
+    links.want(isSuspended ? [] : ids);
     const needed = ids.length > 0 || active.some((claim) => claim.scans);
     if (needed === awake) return;
     awake = needed;
@@ -44,6 +45,12 @@ export function createClaims({ sensors, links }) {
     };
   }
 
+  /** Timers stop in the background, so links are closed at once to save the sensors' batteries. */
+  function setSuspended(value) {
+    isSuspended = value;
+    refresh();
+  }
+
   const stopWatching = sensors.onDrop(refresh);
 
   function close() {
@@ -53,5 +60,5 @@ export function createClaims({ sensors, links }) {
     refresh();
   }
 
-  return { add, refresh, retry, close };
+  return { add, refresh, retry, setSuspended, close };
 }

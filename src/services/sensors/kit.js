@@ -73,6 +73,7 @@ export async function openKit({ sensors, storage }) {
 
     watchNearby: () => watchNearby({ sensors, links, claims, pairedNow }),
     retry: claims.retry,
+    setSuspended: claims.setSuspended,
     onSample: samples.on,
     onRestart: restarts.on,
     /** Heard once for a sensor after each `acquire`. */

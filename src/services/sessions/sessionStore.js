@@ -7,7 +7,11 @@ import { suffixesAfter } from '../storage/records.js';
 import { openSessionIndex } from './sessionIndex.js';
 import { sessionRecordSchema, sessionShape } from './storedSession.js';
 
-const pullSchema = z.object({ cursor: z.string().nullable(), hasPulled: z.boolean() });
+const pullSchema = z.object({
+  cursor: z.string().nullable(),
+  hasPulled: z.boolean(),
+  hasMore: z.boolean().optional(),
+});
 
 /**
  * The phone's sessions. The app can be killed between any two writes, so each change first writes
@@ -122,7 +126,7 @@ export async function openSessionStore({ storage, onChange }) {
         );
         await erase(deletedIds);
         const wasRewound = pull.cursor !== askedCursor;
-        if (!wasRewound) await savePull({ cursor, hasPulled: pull.hasPulled || !hasMore });
+        if (!wasRewound) await savePull({ cursor, hasMore, hasPulled: pull.hasPulled || !hasMore });
       }),
   };
 }

@@ -7,6 +7,8 @@ export const NAMES = {
   classOrder: 'classOrder',
   deletedClasses: 'deletedClasses',
   pull: 'pull',
+  unsavedPractice: 'unsaved-practice',
+  classDrafts: 'class-drafts',
   yogaClass: (id = '') => `class:${id}`,
   session: (id = '') => `session:${id}`,
   tombstone: (id = '') => `deletedSession:${id}`,

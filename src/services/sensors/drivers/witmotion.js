@@ -28,7 +28,7 @@ export const witmotion = {
   recognises: ({ names }) => names.some((name) => name.includes('WT')),
 
   async start(gatt, stream) {
-    for (const bytes of [UNLOCK, ...Object.values(SETTINGS)]) {
+    for (const bytes of Object.values(SETTINGS).flatMap((setting) => [UNLOCK, setting])) {
       await gatt.send(COMMANDS, bytes);
       await gatt.wait(COMMAND_GAP_MS);
     }
