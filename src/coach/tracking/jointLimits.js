@@ -25,7 +25,7 @@ function clampFlexionDeg(flexionDeg) {
   return halfRangeDeg + Math.max(-halfRangeDeg, Math.min(halfRangeDeg, offsetDeg));
 }
 
-function getKneeViolationDeg(thigh, shin) {
+export function getKneeViolationDeg(thigh, shin) {
   const shinToThigh = getChildToParent(thigh, shin);
   const flexionDeg = toDegree(2 * Math.atan2(shinToThigh[1], shinToThigh[3]));
   return degreesApart(shinToThigh, turnAbout(Y, clampFlexionDeg(flexionDeg)));

@@ -2,8 +2,9 @@
 // Both segments share the knee's axis, so their roll angles match when both strap angles are correct.
 // Roll depends only on gravity, which makes it more reliable during movement than the joint limits.
 import { getPitchDeg, getRollDeg, getTiltDeg, wrapDeg } from '../rotation.js';
+import { getKneeViolationDeg } from './jointLimits.js';
 import { facingDeg } from './mounting.js';
-import { applyOffsets } from './offsetEstimator.js';
+import { applyOffsets, getStrapShift } from './offsetEstimator.js';
 import { KNEE_MOTION_CHECK as CHECK } from './tuning.js';
 
 const getCorrectedRollDeg = (rawOrientation, strapDeg) =>
@@ -60,8 +61,9 @@ export function createKneeMotionCheck(side, estimator) {
     createPlacement([frontDeg, 0]),
     createPlacement([frontDeg, frontDeg]),
   ];
-  // Each is applied at most once, so a later correction by the placement monitor takes precedence.
+  // Each is applied at most once, so later evidence from a stationary knee takes precedence.
   const appliedPlacements = new Set();
+  let rollbackOffsetsDeg = null;
 
   const getEstimatedStrapDeg = (slot) => estimator.getOffsets(slot).strapDeg;
 
@@ -75,19 +77,43 @@ export function createKneeMotionCheck(side, estimator) {
     );
   }
 
-  function applyPlacement(placement) {
-    if (appliedPlacements.has(placement)) return;
-    appliedPlacements.add(placement);
+  function shiftStraps(offsetsDeg) {
     slots.forEach((slot, index) => {
-      const offsetDeg = wrapDeg(placement.strapsDeg[index] - getEstimatedStrapDeg(slot));
-      if (Math.abs(offsetDeg) < CHECK.minCorrectionDeg) return;
-      estimator.addOffsets(slot, { headingDeg: -offsetDeg, strapDeg: offsetDeg });
+      if (offsetsDeg[index] === 0) return;
+      estimator.addOffsets(slot, getStrapShift(offsetsDeg[index]));
       estimator.addStrapUncertainty(slot);
     });
   }
 
+  function applyPlacement(placement) {
+    if (appliedPlacements.has(placement)) return;
+    appliedPlacements.add(placement);
+    const offsetsDeg = slots.map((slot, index) => {
+      const offsetDeg = wrapDeg(placement.strapsDeg[index] - getEstimatedStrapDeg(slot));
+      return Math.abs(offsetDeg) < CHECK.minCorrectionDeg ? 0 : offsetDeg;
+    });
+    shiftStraps(offsetsDeg);
+    rollbackOffsetsDeg = offsetsDeg.map(
+      (offsetDeg, index) => (rollbackOffsetsDeg?.[index] ?? 0) - offsetDeg,
+    );
+  }
+
+  /** Rolls back a correction if a stationary knee fits its joint limits better without it. */
+  function verifyCorrection(stationarySegments) {
+    if (!rollbackOffsetsDeg || !slots.every((slot) => stationarySegments[slot])) return;
+    const corrected = slots.map((slot) => stationarySegments[slot]);
+    const uncorrected = corrected.map((segment, index) =>
+      applyOffsets(segment, getStrapShift(rollbackOffsetsDeg[index])),
+    );
+    const improvementDeg = getKneeViolationDeg(...uncorrected) - getKneeViolationDeg(...corrected);
+    if (Math.abs(improvementDeg) < CHECK.minViolationDifferenceDeg) return;
+    if (improvementDeg < 0) shiftStraps(rollbackOffsetsDeg);
+    rollbackOffsetsDeg = null;
+  }
+
   return {
     slots,
+    verifyCorrection,
 
     /** `thigh` and `shin` are raw orientations. */
     update(thigh, shin) {

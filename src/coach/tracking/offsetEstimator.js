@@ -17,6 +17,9 @@ export function applyOffsets(segmentToWorld, { headingDeg = 0, strapDeg = 0 }) {
   return quat.rotateZ(result, result, toRadian(strapDeg));
 }
 
+/** The offsets that change a strap angle and keep the calibration posture unchanged. */
+export const getStrapShift = (strapDeg) => ({ headingDeg: -strapDeg, strapDeg });
+
 const getPriors = (slot) => REGION_PRIORS[getBodyRegion(slot)];
 
 /** `standingOrientations` maps each slot to its raw orientation during calibration. */

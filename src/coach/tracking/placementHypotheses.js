@@ -6,7 +6,7 @@ import { JOINTS } from './jointLimits.js';
 import { getGaussianDensity } from './kalmanFilter.js';
 import { getPostureLikelihood } from './likelihood.js';
 import { facingDeg, getBodyRegion } from './mounting.js';
-import { applyOffsets } from './offsetEstimator.js';
+import { applyOffsets, getStrapShift } from './offsetEstimator.js';
 import { selectSegments } from './segments.js';
 import { PLACEMENT } from './tuning.js';
 
@@ -38,7 +38,7 @@ function createMisplacementHypotheses(slot, estimator) {
       weight: varianceRatio * getStrapPrior(slot, strapDeg),
       // 180° is indistinguishable from a left-right swap, where cues would name the wrong side.
       isCorrectable: Math.abs(strapDeg) < PLACEMENT.maxCorrectableStrapDeg,
-      offsets: { [slot]: { headingDeg: -offsetDeg, strapDeg: offsetDeg } },
+      offsets: { [slot]: getStrapShift(offsetDeg) },
     };
   });
 }

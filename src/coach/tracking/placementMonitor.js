@@ -60,10 +60,14 @@ export function createPlacementMonitor(estimator) {
   }
 
   function canApplyCorrection(joint, hypotheses, best) {
+    // A correction of one grid step needs no confidence, because the Kalman filter can undo it.
+    const isSmall = joint.slots.every(
+      (slot) => Math.abs(getStrapOffsetDeg(best, slot)) <= PLACEMENT.gridStepDeg,
+    );
     return (
       !isNullHypothesis(best) &&
       best.isCorrectable &&
-      getConfidence(hypotheses, best, joint) >= PLACEMENT.minConfidence &&
+      (isSmall || getConfidence(hypotheses, best, joint) >= PLACEMENT.minConfidence) &&
       (correctionCounts.get(joint) ?? 0) < PLACEMENT.maxCorrectionCount
     );
   }

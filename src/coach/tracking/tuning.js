@@ -129,6 +129,7 @@ export const KNEE_MOTION_CHECK = {
   minCostRatio: 2.5,
   costPerMisplacement: 200,
   minHyperextensionRatio: 3,
+  minViolationDifferenceDeg: 15,
   // Smaller errors are left to the Kalman filter.
   minCorrectionDeg: 35,
 };
