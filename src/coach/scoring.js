@@ -8,7 +8,7 @@ export const toTenths = (value) => Math.round(value * 10) / 10 + 0;
 const meanOf = (values) =>
   values.length === 0 ? null : values.reduce((sum, value) => sum + value) / values.length;
 
-export const ruleScore = (missDeg) => Math.max(0, 100 - (100 * missDeg) / ZERO_SCORE_MISS_DEG);
+const ruleScore = (missDeg) => Math.max(0, 100 - (100 * missDeg) / ZERO_SCORE_MISS_DEG);
 
 /** The pose's score at one moment, or null when nothing is measured. */
 export const momentScore = (readings) => meanOf(readings.map(({ missDeg }) => ruleScore(missDeg)));

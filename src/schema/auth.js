@@ -13,7 +13,7 @@ export const emailSchema = z
   .pipe(z.email(emailMessage));
 
 const codeMessage = `Enter the ${LIMITS.codeDigits}-digit code from the e-mail.`;
-export const codeSchema = z
+const codeSchema = z
   .string(codeMessage)
   .overwrite(withoutSpaces)
   .regex(new RegExp(`^\\d{${LIMITS.codeDigits}}$`), codeMessage);
