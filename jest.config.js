@@ -4,6 +4,8 @@ const [nodeModulesPattern, ...otherPatterns] = expoPreset.transformIgnorePattern
 
 export default {
   testTimeout: 120_000,
+  // One worker per platform. The default is a single worker on two cores.
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

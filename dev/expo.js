@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 
@@ -16,6 +17,8 @@ const UNATTENDED = {
   EXPO_UNSTABLE_HEADLESS: '1',
   BROWSER: 'none',
 };
+// Metro's default is a single worker on two cores.
+const EXPORT_ARGS = ['export', '--max-workers', String(Math.min(availableParallelism(), 4))];
 
 export const spawnExpo = (args, { env, ...options }) =>
   spawn(process.execPath, [CLI, ...args], {
@@ -37,28 +40,21 @@ export async function runExpo(args, options) {
 
 /** Builds the dev entry for the browser, and gives its folder. */
 export async function exportDevEntry() {
-  await runExpo(['export', '--platform', 'web'], { cwd: DEV_ROOT });
+  await runExpo([...EXPORT_ARGS, '--platform', 'web'], { cwd: DEV_ROOT });
   return join(DEV_ROOT, 'dist');
 }
 
 /** Exports the production entry for Android and iOS. Returns each platform's bundle path. */
-export async function exportProductionBundles() {
+export async function exportProductionBundles({ minify }) {
   const outputDirectory = join(CACHE, 'production-export');
+  const platformArgs = ['--platform', 'android', '--platform', 'ios'];
   // Hermes bytecode is skipped, because its compiler has no Linux Arm build.
-  await runExpo(
-    [
-      'export',
-      '--platform',
-      'android',
-      '--platform',
-      'ios',
-      '--source-maps',
-      '--no-bytecode',
-      '--output-dir',
-      outputDirectory,
-    ],
-    { cwd: APP_ROOT, env: { EXPO_PUBLIC_API_URL: 'https://api.example.com' } },
-  );
+  const outputArgs = ['--output-dir', outputDirectory, '--source-maps', '--no-bytecode'];
+  if (!minify) outputArgs.push('--no-minify');
+  // Metro caches inlined variables under TMPDIR. This placeholder URL must not reach a real build.
+  const env = { EXPO_PUBLIC_API_URL: 'https://api.example.com', TMPDIR: CACHE };
+  await mkdir(CACHE, { recursive: true });
+  await runExpo([...EXPORT_ARGS, ...platformArgs, ...outputArgs], { cwd: APP_ROOT, env });
   const { fileMetadata } = JSON.parse(
     await readFile(join(outputDirectory, 'metadata.json'), 'utf8'),
   );

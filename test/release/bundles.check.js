@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { exportProductionBundles } from '../../dev/expo.js';
 
-const bundlePaths = await exportProductionBundles();
+const bundlePaths = await exportProductionBundles({ minify: false });
 
 for (const [platform, bundlePath] of Object.entries(bundlePaths)) {
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
