@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { set, subDays } from 'date-fns';
 import { poses, starterClasses } from '../content/index.js';
+import { openDatabase } from '../server/database/database.js';
 import { SLOTS } from '../src/schema/slots.js';
 import { DEMO_EMAIL } from './demoLogin.js';
 import { createRandom } from './simulation/random.js';
@@ -10,9 +11,18 @@ import { simulateSession } from './simulation/simulatedSession.js';
 const DAYS_AGO = [40, 38, 35, 32, 29, 27, 24, 21, 19, 16, 13, 11, 8, 6, 4, 3, 1];
 const WITHOUT_SENSORS = [32, 4];
 
-export async function seedDemoAccount(caller) {
+// Queries the database, because signing in at every start would reach the sign-in rate limit.
+async function isSeeded(databaseUrl) {
+  const db = openDatabase(databaseUrl);
+  const { rowCount } = await db
+    .query("SELECT FROM users WHERE email = $1 AND display_name <> ''", [DEMO_EMAIL])
+    .finally(db.close);
+  return rowCount > 0;
+}
+
+export async function seedDemoAccount(caller, databaseUrl) {
+  if (await isSeeded(databaseUrl)) return;
   const { request } = await caller.signIn(DEMO_EMAIL);
-  if ((await request('GET', '/profile')).body.displayName) return;
 
   const posesById = Object.fromEntries(poses.map((pose) => [pose.id, pose]));
   const freeClasses = starterClasses.filter(({ premium }) => !premium);

@@ -34,7 +34,7 @@ export async function startStack({ port, web, env: givenEnv }) {
 
   const server = await startServer(env);
   await publishClass(join(import.meta.dirname, 'exampleClass'), env);
-  await seedDemoAccount(createCaller(server.url, mail));
+  await seedDemoAccount(createCaller(server.url, mail), env.DATABASE_URL);
   const gateway = await startGateway({
     port,
     web,

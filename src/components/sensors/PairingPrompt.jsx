@@ -8,7 +8,7 @@ import styles from '@/styles/sensors.styles';
 import PlacementDiagram from './PlacementDiagram';
 import SlotFigure from './SlotFigure';
 
-function wordsFor({ stage, askedSlot, isTakingLong, pairedSlots }) {
+function getPromptText({ stage, askedSlot, isTakingLong, pairedSlots }) {
   if (stage === 'wiggling') {
     return [
       wigglePrompt(askedSlot),
@@ -41,7 +41,7 @@ export default function PairingPrompt({ stage, askedSlot, isTakingLong, pairedSl
       </View>
     );
   }
-  const [title, message] = wordsFor({ stage, askedSlot, isTakingLong, pairedSlots });
+  const [title, message] = getPromptText({ stage, askedSlot, isTakingLong, pairedSlots });
   return (
     <Card style={[common.row, styles.prompt]}>
       <View aria-live="polite" style={[common.fill, common.tightStack]}>
