@@ -12,12 +12,18 @@ function adviceOnUnknown(name, known) {
   return `There is no such field. ${hint}`;
 }
 
+/** Whether the text after a # could be part of the value. In free text, it always could. */
+function isAmbiguousComment(comment, isFreeText) {
+  if (!comment) return false;
+  return isFreeText || /^(\S| \d+$)/.test(comment);
+}
+
 function readValue(node, schema, isFreeText) {
   if (node && (!isScalar(node) || node.anchor)) {
     return { message: 'Write one value, in "quotes" if it starts with a symbol.' };
   }
   // Unquoted, "Flow #2" would lose its number as a comment.
-  if (isFreeText && node?.type === 'PLAIN' && node.comment) {
+  if (node?.type === 'PLAIN' && isAmbiguousComment(node.comment, isFreeText)) {
     return { message: 'Put "quotes" around this text, to show whether the # is part of it.' };
   }
   const oneLine = (node?.source ?? '').replace(/\s+/g, ' ').trim().normalize();

@@ -117,6 +117,8 @@ test('each mistake is named once, by line and field', async () => {
     ['Café Flow', 'x'.repeat(61), /line 1, title: .*60 characters/],
     ['Café Flow', 'Flow #2', /line 1, title: .*quotes/],
     ['Café Flow', '#1 Flow', /line 1, title: .*quotes/],
+    ['level:', 'id: flow #2\nlevel:', /line 3, id: .*quotes/],
+    ['video.mp4', 'take #2.mp4', /line 6, video: .*quotes/],
     ['Breathe.', 'Use block # 2 here.', /step 1 note: .*quotes/],
     ['premium: no', 'premium: yes', /line 4, premium: Beginner classes are free/],
     ['Café Flow', '[Flow]', /line 1, title: .*quotes/],
