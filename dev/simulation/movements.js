@@ -1,6 +1,6 @@
 // The simple movements that a body can make.
 import { LIMBS } from '../../src/coach/posture.js';
-import { X, Y, Z, compose, inverse, rotate, turnAbout } from '../../src/coach/rotation.js';
+import { X, Y, Z, compose, getChildToParent, rotate, turnAbout } from '../../src/coach/rotation.js';
 
 // The sine of the few degrees that a knee or elbow can go past straight.
 const PAST_STRAIGHT = 0.09;
@@ -36,6 +36,6 @@ export function move(body, { axis, slots }, deg) {
 
 export const bendsBackwards = (body) =>
   LIMBS.some(({ upper, lower, hinge }) => {
-    const lowerToUpper = compose(inverse(body[upper].segmentToWorld), body[lower].segmentToWorld);
+    const lowerToUpper = getChildToParent(body[upper].segmentToWorld, body[lower].segmentToWorld);
     return hinge * rotate(lowerToUpper, Z)[0] < -PAST_STRAIGHT;
   });

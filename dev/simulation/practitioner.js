@@ -1,7 +1,7 @@
 // Someone on the mat, who follows the class and hears its cues.
 import { measurableRules } from '../../src/coach/coverage.js';
 import { postureToBody } from '../../src/coach/posture.js';
-import { SLOTS } from '../../src/schema/slots.js';
+import { SLOTS, mapSlots } from '../../src/schema/slots.js';
 import { breakRule } from './formFaults.js';
 import { createMovingBody } from './movingBody.js';
 
@@ -15,7 +15,7 @@ const PACE_SEC = { arriving: 4, hearing: 1.2, correcting: 1.2 };
 // Far enough outside the band to be cued at Relaxed too.
 const FAULT_DEG = [16, 22];
 
-const STANDING = Object.fromEntries(SLOTS.map((slot) => [slot, { segmentToWorld: [0, 0, 0, 1] }]));
+const STANDING = mapSlots(SLOTS, () => ({ segmentToWorld: [0, 0, 0, 1] }));
 
 /** A manner's `errs` and `listens` are the chances of a fault in a pose and of following a cue. */
 export function createPractitioner(random) {

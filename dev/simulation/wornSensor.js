@@ -1,5 +1,5 @@
 // An inexpensive sensor strapped on by a beginner.
-import { X, Y, Z, compose, inverse, rotate, toWxyz, turnAbout } from '../../src/coach/rotation.js';
+import { X, Y, Z, compose, getUpVector, toWxyz, turnAbout } from '../../src/coach/rotation.js';
 import { facingDeg } from '../../src/coach/tracking/mounting.js';
 import { createWander } from './wander.js';
 
@@ -40,7 +40,7 @@ export function createWornSensor(
   ].map(([axis, sd]) => ({ axis, forwardDeg: random.normal(sd), sidewaysDeg: random.normal(sd) }));
 
   function read(segmentToWorld, tMs) {
-    const [forward, sideways] = rotate(inverse(segmentToWorld), Z);
+    const [forward, sideways] = getUpVector(segmentToWorld);
     return toWxyz(
       compose(
         turnAbout(Z, headingDeg + (drift * tMs) / 60_000 + unevenDrift(tMs)),

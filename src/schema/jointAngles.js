@@ -1,4 +1,4 @@
-import { SIDES, SLOTS } from './slots.js';
+import { SIDES, SLOTS, TRUNK_SLOTS } from './slots.js';
 
 /** Every angle that a rule can check, with the slots that measuring it takes. */
 export const ANGLE_SLOTS = Object.fromEntries([
@@ -16,7 +16,7 @@ export const ANGLE_SLOTS = Object.fromEntries([
   ['hipLevel', ['pelvis']],
   ['shoulderLevel', ['chest']],
   ['chestFacingDown', ['chest']],
-  ...['chest', 'pelvis'].flatMap((slot) => [
+  ...TRUNK_SLOTS.flatMap((slot) => [
     [`${slot}ForwardLean`, [slot]],
     [`${slot}SideLean`, [slot]],
   ]),

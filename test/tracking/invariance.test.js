@@ -4,10 +4,10 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { quat } from 'gl-matrix';
 import { measureAngle } from '../../src/coach/angles.js';
-import { X, Y, Z, compose, toWxyz, turnAbout } from '../../src/coach/rotation.js';
+import { X, Y, Z, compose, turnAbout } from '../../src/coach/rotation.js';
 import { createBodyTracker } from '../../src/coach/tracking/bodyTracker.js';
-import { facingDeg } from '../../src/coach/tracking/mounting.js';
 import { mapSlots } from '../../src/schema/slots.js';
+import { readIdealSensor } from '../support/idealSensor.js';
 
 const FINAL_ORIENTATIONS = {
   chest: turnAbout(Y, 35),
@@ -39,15 +39,11 @@ function trackSquat({
 } = {}) {
   function readSensor(slot, tMs) {
     const progress = Math.min(1, tMs / MOVE_MS);
-    return toWxyz(
-      compose(
-        turnAbout(Z, (headingsDeg[slot] ?? 0) + progress * userFacingDeg),
-        quat.slerp([], turnAbout(X, 0), FINAL_ORIENTATIONS[slot], progress),
-        turnAbout(Z, facingDeg(slot)),
-        turnAbout(Y, 90),
-        turnAbout(Z, rollsDeg[slot] ?? 0),
-      ),
+    const segmentToWorld = compose(
+      turnAbout(Z, (headingsDeg[slot] ?? 0) + progress * userFacingDeg),
+      quat.slerp([], turnAbout(X, 0), FINAL_ORIENTATIONS[slot], progress),
     );
+    return readIdealSensor(slot, segmentToWorld, { rollDeg: rollsDeg[slot] });
   }
 
   const tracker = createBodyTracker(

@@ -65,8 +65,10 @@ export function createBodyTracker(standing, startMs) {
 
     checkKnees(activeSlots, nowMs);
     const alignedSlots = stationarySlots.filter(isHeadingKnown);
-    const alignedSegments = mapSlots(alignedSlots, getSegmentToWorld);
-    for (const check of kneeChecks) check.verifyCorrection(alignedSegments);
+    for (const check of kneeChecks) {
+      if (!check.hasUnverifiedCorrection()) continue;
+      check.verifyCorrection(mapSlots(alignedSlots, getSegmentToWorld));
+    }
     driftObserver.update(mapSlots(alignedSlots, getRawOrientation), nowMs);
     // Each of the following steps is expensive, so an update runs only the first that has work.
     if (headingRecovery.update(activeSlots, mapSlots(stationarySlots, getSegmentToWorld))) return;

@@ -98,9 +98,9 @@ export function createKneeMotionCheck(side, estimator) {
     );
   }
 
-  /** Rolls back a correction if a stationary knee fits its joint limits better without it. */
+  /** Rolls back the unverified correction if a stationary knee fits its joint limits better without it. */
   function verifyCorrection(stationarySegments) {
-    if (!rollbackOffsetsDeg || !slots.every((slot) => stationarySegments[slot])) return;
+    if (!slots.every((slot) => stationarySegments[slot])) return;
     const corrected = slots.map((slot) => stationarySegments[slot]);
     const uncorrected = corrected.map((segment, index) =>
       applyOffsets(segment, getStrapShift(rollbackOffsetsDeg[index])),
@@ -113,6 +113,7 @@ export function createKneeMotionCheck(side, estimator) {
 
   return {
     slots,
+    hasUnverifiedCorrection: () => rollbackOffsetsDeg !== null,
     verifyCorrection,
 
     /** `thigh` and `shin` are raw orientations. */
